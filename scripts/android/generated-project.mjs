@@ -1,0 +1,160 @@
+import plugins from 'expo/config-plugins.js';
+import assert from 'node:assert/strict';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { ROOT, run } from './commands.mjs';
+
+const { AndroidConfig, XML } = plugins;
+const MODULE = path.join(ROOT, 'modules/device-apps/android/src/main');
+const RELEASE_PERMISSIONS = ['PACKAGE_USAGE_STATS', 'VIBRATE'];
+
+const nameOf = (element) => element.$['android:name'];
+const shortName = (element) => nameOf(element).split('.').pop();
+const readManifest = async (folder) =>
+  (await XML.readXMLAsync({ path: path.join(folder, 'AndroidManifest.xml') })).manifest;
+const sourceOf = (className) => path.join(MODULE, 'java', `${className.replaceAll('.', '/')}.kt`);
+
+function node(packageBin, args, cwd) {
+  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  return run(process.execPath, [path.join(ROOT, 'node_modules/expo/bin', packageBin), ...args], {
+    cwd,
+    env,
+  });
+}
+
+/** Prebuild rewrites package.json, so it works on a copy of the project. */
+function prebuild(project) {
+  for (const entry of ['app.json', 'package.json', 'assets', 'plugins']) {
+    cpSync(path.join(ROOT, entry), path.join(project, entry), { recursive: true });
+  }
+  symlinkSync(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'), 'junction');
+  const args = ['prebuild', '--platform', 'android', '--no-install'];
+  node('cli', args, project);
+  // Developers prebuild over an existing folder, where a plugin must not add anything twice.
+  node('cli', [...args, '--no-clean'], project);
+}
+
+function checkActivities(application) {
+  const withCategory = (category) =>
+    application.activity.flatMap((activity) =>
+      (activity['intent-filter'] ?? [])
+        .filter((filter) => filter.category?.some((element) => shortName(element) === category))
+        .map((filter) => ({ activity, filter })),
+    );
+
+  const [home, ...otherHomes] = withCategory('HOME');
+  assert.deepEqual(otherHomes, []);
+  assert.equal(nameOf(home.activity), '.MainActivity');
+  assert.deepEqual(home.filter.action.map(shortName), ['MAIN']);
+  assert.deepEqual(home.filter.category.map(shortName), ['HOME', 'DEFAULT']);
+  assert.equal(home.activity.$['android:launchMode'], 'singleTask');
+  for (const flag of ['exported', 'excludeFromRecents', 'stateNotNeeded']) {
+    assert.equal(home.activity.$[`android:${flag}`], 'true', flag);
+  }
+
+  const entries = withCategory('LAUNCHER').map(({ activity }) => activity);
+  assert.deepEqual(entries.map(shortName), ['EntryActivity']);
+  assert.ok(existsSync(sourceOf(nameOf(entries[0]))), 'The entry activity has no source');
+}
+
+function checkBackup(application) {
+  assert.equal(application.$['android:allowBackup'], 'false');
+  const rules = application.$['android:dataExtractionRules'].slice(1);
+  assert.ok(existsSync(path.join(MODULE, 'res', `${rules}.xml`)), 'The backup rules are missing');
+}
+
+async function checkStartWindow(application, res) {
+  const read = async (file) => (await XML.readXMLAsync({ path: path.join(res, file) })).resources;
+  const theme = application.activity.find((a) => nameOf(a) === '.MainActivity').$['android:theme'];
+  const styles = await read('values/styles.xml');
+  const style = styles.style.find(({ $ }) => `@style/${$.name}` === theme);
+  assert.equal(style.$.parent, 'AppTheme');
+  assert.ok(styles.$['xmlns:tools'], 'styles.xml uses tools: without declaring it');
+  const background = style.item.find(({ $ }) => $.name === 'android:windowBackground')._;
+  for (const file of ['values/colors.xml', 'values-night/colors.xml']) {
+    const colours = (await read(file)).color.map(({ $ }) => `@color/${$.name}`);
+    assert.ok(colours.includes(background), `${file} lacks ${background}`);
+  }
+}
+
+async function checkServices() {
+  const services = (await readManifest(MODULE)).application[0].service;
+  assert.deepEqual(
+    services.map((service) => service.$['android:permission'].split('.').pop()),
+    ['BIND_NOTIFICATION_LISTENER_SERVICE', 'BIND_ACCESSIBILITY_SERVICE'],
+  );
+  for (const name of services.map(nameOf)) assert.ok(existsSync(sourceOf(name)), name);
+}
+
+/** Merges the manifests' permissions as Gradle does, from the lowest priority to the highest. */
+async function mergedPermissions(folders) {
+  const permissions = new Set();
+  for (const folder of folders) {
+    if (!existsSync(path.join(folder, 'AndroidManifest.xml'))) continue;
+    for (const element of (await readManifest(folder))['uses-permission'] ?? []) {
+      if (element.$['tools:node'] === 'remove') permissions.delete(shortName(element));
+      else permissions.add(shortName(element));
+    }
+  }
+  return [...permissions].sort();
+}
+
+async function checkPermissions(libraries, appSources) {
+  const merged = (buildType) =>
+    mergedPermissions(
+      [...libraries.map((library) => path.join(library, 'src')), appSources].flatMap((sources) => [
+        path.join(sources, 'main'),
+        path.join(sources, buildType),
+      ]),
+    );
+  assert.deepEqual(await merged('release'), RELEASE_PERMISSIONS);
+  assert.ok((await merged('debug')).includes('INTERNET'), 'The debug build cannot reach Metro');
+}
+
+/** Returns the Android folder of every library that the build links. */
+function checkAutolinking() {
+  const ask = (command) =>
+    JSON.parse(node('autolinking', [command, '--platform', 'android', '--json'], ROOT));
+  const projects = ask('resolve').modules.flatMap((linked) => linked.projects ?? []);
+  const ours = projects.find(({ name }) => name === 'device-apps');
+  assert.ok(ours, 'Autolinking does not find modules/device-apps');
+  const classes = [...ours.modules.map(({ classifier }) => classifier), ...ours.packages];
+  assert.deepEqual(classes, [
+    'expo.modules.deviceapps.DeviceAppsModule',
+    'expo.modules.deviceapps.SingleInstancePackage',
+  ]);
+  for (const name of classes) assert.ok(existsSync(sourceOf(name)), name);
+
+  const others = Object.values(ask('react-native-config').dependencies);
+  return [...projects, ...others.map(({ platforms }) => platforms.android)].map(
+    ({ sourceDir }) => sourceDir,
+  );
+}
+
+export async function checkGeneratedProject() {
+  const libraries = checkAutolinking();
+  console.log('ok: autolinking');
+
+  const project = mkdtempSync(path.join(tmpdir(), 'launcher-prebuild-'));
+  try {
+    prebuild(project);
+    const sources = path.join(project, 'android/app/src');
+    const [application] = (await readManifest(path.join(sources, 'main'))).application;
+    checkActivities(application);
+    checkBackup(application);
+    await checkStartWindow(application, path.join(sources, 'main/res'));
+    await checkServices();
+    await checkPermissions(libraries, sources);
+
+    const properties = AndroidConfig.Properties.parsePropertiesFile(
+      readFileSync(path.join(project, 'android/gradle.properties'), 'utf8'),
+    );
+    // The Kotlin calls Android 9's functions without a version check.
+    assert.equal(properties.find(({ key }) => key === 'android.minSdkVersion')?.value, '28');
+  } finally {
+    rmSync(project, { recursive: true, force: true });
+  }
+  console.log('ok: generated manifests');
+}
