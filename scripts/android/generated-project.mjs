@@ -37,14 +37,14 @@ function prebuild(project) {
 }
 
 function checkActivities(application) {
-  const withCategory = (category) =>
+  const filtersFor = (category) =>
     application.activity.flatMap((activity) =>
       (activity['intent-filter'] ?? [])
         .filter((filter) => filter.category?.some((element) => shortName(element) === category))
         .map((filter) => ({ activity, filter })),
     );
 
-  const [home, ...otherHomes] = withCategory('HOME');
+  const [home, ...otherHomes] = filtersFor('HOME');
   assert.deepEqual(otherHomes, []);
   assert.equal(nameOf(home.activity), '.MainActivity');
   assert.deepEqual(home.filter.action.map(shortName), ['MAIN']);
@@ -54,7 +54,7 @@ function checkActivities(application) {
     assert.equal(home.activity.$[`android:${flag}`], 'true', flag);
   }
 
-  const entries = withCategory('LAUNCHER').map(({ activity }) => activity);
+  const entries = filtersFor('LAUNCHER').map(({ activity }) => activity);
   assert.deepEqual(entries.map(shortName), ['EntryActivity']);
   assert.ok(existsSync(sourceOf(nameOf(entries[0]))), 'The entry activity has no source');
 }
@@ -101,7 +101,7 @@ async function mergedPermissions(folders) {
   return [...permissions].sort();
 }
 
-async function checkPermissions(libraries, appSources) {
+async function checkMergedPermissions(libraries, appSources) {
   const merged = (buildType) =>
     mergedPermissions(
       [...libraries.map((library) => path.join(library, 'src')), appSources].flatMap((sources) => [
@@ -146,7 +146,7 @@ export async function checkGeneratedProject() {
     checkBackup(application);
     await checkStartWindow(application, path.join(sources, 'main/res'));
     await checkServices();
-    await checkPermissions(libraries, sources);
+    await checkMergedPermissions(libraries, sources);
 
     const properties = AndroidConfig.Properties.parsePropertiesFile(
       readFileSync(path.join(project, 'android/gradle.properties'), 'utf8'),
