@@ -42,7 +42,10 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in src/theme.' },
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Colours live in src/theme.',
+        },
       ],
     },
   },

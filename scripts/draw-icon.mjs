@@ -14,4 +14,9 @@ const draw = (viewBox, body, size, file) =>
     .toFile(`assets/${file}`);
 
 await draw('0 0 1024 1024', mark, 1024, 'icon-foreground.png');
-await draw('192 192 640 640', `<path d="M0 0h1024v1024H0z" fill="#2F5D56"/>${mark}`, 512, 'icon.png');
+await draw(
+  '192 192 640 640',
+  `<path d="M0 0h1024v1024H0z" fill="#2F5D56"/>${mark}`,
+  512,
+  'icon.png',
+);

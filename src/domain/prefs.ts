@@ -1,0 +1,41 @@
+import { removeEverywhere } from './items';
+import type { AppPrefs, Setup } from './types';
+
+const NO_PREFS = { hidden: false, distracting: false, mindfulOpen: false, dailyLimitMin: null };
+
+export const prefsOf = (appPrefs: AppPrefs[], appId: string): AppPrefs =>
+  appPrefs.find(({ packageName }) => packageName === appId) ?? { packageName: appId, ...NO_PREFS };
+
+/** Marking an app distracting turns its pause on with it, and unmarking turns it off. */
+export function changePrefs(
+  appPrefs: AppPrefs[],
+  appId: string,
+  change: Partial<Omit<AppPrefs, 'packageName'>>,
+): AppPrefs[] {
+  const before = prefsOf(appPrefs, appId);
+  const after = { ...before, mindfulOpen: change.distracting ?? before.mindfulOpen, ...change };
+  const matters = after.hidden || after.distracting || after.mindfulOpen || after.dailyLimitMin;
+  return [...appPrefs.filter((prefs) => prefs !== before), ...(matters ? [after] : [])];
+}
+
+export const appsNamedIn = ({ modes, folders, appPrefs }: Setup): Set<string> =>
+  new Set([
+    ...modes.flatMap(({ appIds }) => appIds),
+    ...folders.flatMap(({ packageNames }) => packageNames),
+    ...appPrefs.map(({ packageName }) => packageName),
+  ]);
+
+/** Takes apps out of modes, folders and preferences. A folder that empties stays. */
+export const forgetApps = (setup: Setup, isGone: (appId: string) => boolean): Setup => ({
+  ...setup,
+  ...removeEverywhere(setup, isGone),
+  appPrefs: setup.appPrefs.filter(({ packageName }) => !isGone(packageName)),
+});
+
+export const setupOf = ({ modes, folders, appPrefs, widgets, settings }: Setup): Setup => ({
+  modes,
+  folders,
+  appPrefs,
+  widgets,
+  settings,
+});

@@ -1,0 +1,28 @@
+import { MAX_WIDGETS_PER_MODE, WIDGET_CELLS } from './limits';
+import { MODE_NAMES } from './modes';
+import { Refusal } from './Refusal';
+import type { ModeId, WidgetPlacement } from './types';
+
+export const WIDGET_CELL_DP = 72;
+
+export const widgetsOf = (widgets: WidgetPlacement[], modeId: ModeId): WidgetPlacement[] =>
+  widgets.filter((widget) => widget.modeId === modeId).sort((a, b) => a.position - b.position);
+
+/** Where a new widget goes in a mode, and how tall it is there. */
+export function placeForWidget(
+  widgets: WidgetPlacement[],
+  modeId: ModeId,
+  minHeightDp: number,
+): Pick<WidgetPlacement, 'position' | 'heightCells'> {
+  const present = widgetsOf(widgets, modeId);
+  if (present.length >= MAX_WIDGETS_PER_MODE) {
+    throw new Refusal(
+      `${MODE_NAMES[modeId]} has ${MAX_WIDGETS_PER_MODE} widgets already. Remove one first.`,
+    );
+  }
+  const cells = Math.ceil(minHeightDp / WIDGET_CELL_DP);
+  return {
+    position: (present.at(-1)?.position ?? -1) + 1,
+    heightCells: Math.min(WIDGET_CELLS.max, Math.max(WIDGET_CELLS.min, cells)),
+  };
+}

@@ -1,0 +1,37 @@
+import { photoIdsIn } from '../domain/wallpaper/choice';
+import { device } from '../services/device';
+import { deletePhoto } from '../services/photoFiles';
+import { usePhone } from './phone';
+import { useStored } from './stored';
+
+/** What fails to go now is found again at the next start. */
+const ignore = (): void => {};
+
+/**
+ * Deletes the photos and system widgets that neither the setup nor the restore snapshot uses.
+ * Call it only when storage holds the present state, or a restart could find them gone.
+ */
+export function releaseUnused(): void {
+  const state = useStored.getState();
+  const { photoSources, boundWidgets } = usePhone.getState();
+  const setups = state.snapshot ? [state, state.snapshot.payload] : [state];
+
+  const photoIds = new Set(setups.flatMap(photoIdsIn));
+  const isUsed = ([photoId]: [string, unknown]): boolean => photoIds.has(photoId);
+  const unusedFiles = [...photoSources].filter((entry) => !isUsed(entry));
+  if (unusedFiles.length > 0) {
+    usePhone.setState({ photoSources: new Map([...photoSources].filter(isUsed)) });
+    unusedFiles.forEach(([photoId]) => deletePhoto(photoId).catch(ignore));
+  }
+  const samples = Object.entries(state.photos);
+  if (!samples.every(isUsed))
+    useStored.setState({ photos: Object.fromEntries(samples.filter(isUsed)) });
+
+  const widgetIds = new Set(setups.flatMap(({ widgets }) => widgets.map((w) => w.systemWidgetId)));
+  const bound = [...(boundWidgets ?? [])];
+  const unusedWidgets = bound.filter(([id]) => !widgetIds.has(id));
+  if (unusedWidgets.length > 0) {
+    usePhone.setState({ boundWidgets: new Map(bound.filter(([id]) => widgetIds.has(id))) });
+    unusedWidgets.forEach(([id]) => device.deleteWidget(id).catch(ignore));
+  }
+}

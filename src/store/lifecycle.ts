@@ -1,0 +1,87 @@
+import { AccessibilityInfo } from 'react-native';
+
+import { device } from '../services/device';
+import { loadFonts } from '../services/fonts';
+import { listPhotos } from '../services/photoFiles';
+import { readAccess, readBadges } from './access';
+import { forgetUninstalled, scanApps } from './apps';
+import { runClock, stopClock } from './clock';
+import { abandonPause, forgetLastLaunch } from './launch';
+import { settle } from './modes';
+import { loadStored } from './persistence';
+import { usePhone } from './phone';
+import { useStored } from './stored';
+import { closeEverything, useUi } from './ui';
+import { readRecentUsage, readTodaysUsage } from './usage';
+import { readBoundWidgets } from './widgets';
+
+/** The Home button, and anything else that means "back to Home". It ends a pause as "Not now". */
+export function returnHome(): void {
+  abandonPause();
+  forgetLastLaunch();
+  closeEverything();
+}
+
+/** Whatever may have changed while the launcher was not in front. */
+function refresh(): void {
+  settle();
+  runClock();
+  void readAccess();
+  void readBadges();
+  void readBoundWidgets();
+  void readRecentUsage();
+  const { apps, scanFailed } = usePhone.getState();
+  if (apps === null || scanFailed) void scanApps();
+}
+
+/** Everything that Home's first frame needs, which is what is stored and no more. */
+export async function prepare(): Promise<void> {
+  const [photoSources] = await Promise.all([
+    listPhotos().catch(() => new Map<string, string>()),
+    loadStored(),
+    loadFonts().catch(() => {}),
+  ]);
+  usePhone.setState({ photoSources });
+  settle();
+  useUi.setState({ isReady: true });
+}
+
+const hasTimer = (): boolean =>
+  useStored.getState().appPrefs.some(({ dailyLimitMin }) => dailyLimitMin !== null);
+
+/** Follows the phone once Home is showing. Returns the function that stops. */
+export function followPhone(): () => void {
+  const setReducedMotion = (reducedMotion: boolean): void => usePhone.setState({ reducedMotion });
+  void AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion);
+  const motion = AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
+  const stops = [
+    () => motion.remove(),
+    stopClock,
+    device.on('resumed', () => {
+      forgetLastLaunch();
+      refresh();
+    }),
+    device.on('paused', stopClock),
+    device.on('clockChanged', runClock),
+    device.on('homePressed', returnHome),
+    device.on('badgesChanged', readBadges),
+    device.on('usageTick', readTodaysUsage),
+    device.on('appsChanged', () => {
+      void scanApps();
+      void readBoundWidgets();
+    }),
+    device.on('appsUninstalled', (isGone) => {
+      forgetUninstalled(isGone);
+      void readBoundWidgets();
+    }),
+    useStored.subscribe((next, previous) => {
+      if (next.appPrefs !== previous.appPrefs) device.watchUsage(hasTimer());
+      if (!next.settings.analyticsEnabled && next.telemetry.length > 0) {
+        useStored.setState({ telemetry: [] });
+      }
+    }),
+  ];
+  device.watchUsage(hasTimer());
+  refresh();
+  return () => stops.forEach((stop) => stop());
+}

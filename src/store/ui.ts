@@ -1,0 +1,74 @@
+import { create } from 'zustand';
+
+import { Refusal } from '../domain/Refusal';
+import type { TimerReading } from '../domain/timers';
+
+export type SheetRequest =
+  | { kind: 'modes' }
+  | { kind: 'app'; appId: string }
+  | { kind: 'hide'; appId: string }
+  | { kind: 'chooseFolder'; appId: string }
+  | { kind: 'folder'; folderId: string }
+  | { kind: 'timer'; reading: TimerReading }
+  | { kind: 'widget'; widgetId: string }
+  | { kind: 'lock' };
+
+export type StorageTrouble = 'partlyRead' | 'notRead' | 'notWritten';
+
+interface UiState {
+  isReady: boolean;
+  isDrawerOpen: boolean;
+  sheet: SheetRequest | null;
+  /** The app that waits behind the breathing pause. */
+  pausedAppId: string | null;
+  notice: { text: string } | null;
+  storageTrouble: StorageTrouble | null;
+  /** The owner has put away Home's offer to undo a restore. Backup and restore still has it. */
+  isUndoDismissed: boolean;
+  /** Goes up whenever every screen should close. */
+  homeRequests: number;
+}
+
+export const useUi = create<UiState>(() => ({
+  isReady: false,
+  isDrawerOpen: false,
+  sheet: null,
+  pausedAppId: null,
+  notice: null,
+  storageTrouble: null,
+  isUndoDismissed: false,
+  homeRequests: 0,
+}));
+
+export const openSheet = (sheet: SheetRequest): void => useUi.setState({ sheet });
+export const closeSheet = (): void => useUi.setState({ sheet: null });
+export const openDrawer = (): void => useUi.setState({ isDrawerOpen: true });
+export const closeDrawer = (): void => useUi.setState({ isDrawerOpen: false });
+export const notify = (text: string): void => useUi.setState({ notice: { text } });
+
+/** Makes a sheet's button: it closes the sheet, then acts. */
+export const closing = (action: () => unknown) => (): void => {
+  closeSheet();
+  action();
+};
+
+export const closeEverything = (): void =>
+  useUi.setState(({ homeRequests }) => ({
+    isDrawerOpen: false,
+    sheet: null,
+    pausedAppId: null,
+    homeRequests: homeRequests + 1,
+  }));
+
+/** A refusal speaks for itself; any other failure gets the caller's words. */
+export const messageFor = (error: unknown, otherwise: string): string =>
+  error instanceof Refusal ? error.message : otherwise;
+
+/** Runs something that may fail, and tells the owner if it does. */
+export async function attempt(work: () => Promise<unknown>, otherwise: string): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    notify(messageFor(error, otherwise));
+  }
+}

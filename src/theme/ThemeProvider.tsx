@@ -1,0 +1,28 @@
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import type { Settings } from '../domain/types';
+import { buildTheme, DEFAULT_ACCENT, type Theme } from './palettes';
+
+const Colors = createContext(buildTheme('lightCalm', DEFAULT_ACCENT));
+const Calm = createContext(false);
+
+interface Props extends Pick<Settings, 'theme' | 'accent'> {
+  reducedMotion: boolean;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ theme, accent, reducedMotion, children }: Props): ReactElement {
+  const systemTheme = useColorScheme() === 'dark' ? 'darkCalm' : 'lightCalm';
+  const name = theme === 'system' ? systemTheme : theme;
+  const colors = useMemo(() => buildTheme(name, accent), [name, accent]);
+  return (
+    <Colors value={colors}>
+      <Calm value={reducedMotion}>{children}</Calm>
+    </Colors>
+  );
+}
+
+export const useTheme = (): Theme => use(Colors);
+
+export const useReducedMotion = (): boolean => use(Calm);

@@ -1,0 +1,102 @@
+import type { ModeId, Settings } from '../domain/types';
+import { readableOn } from './contrast';
+
+interface Palette {
+  isDark: boolean;
+  /** Home's background, top to bottom, when there is no wallpaper. */
+  home: string[];
+  page: string;
+  card: string;
+  pressed: string;
+  separator: string;
+  text: string;
+  secondary: string;
+}
+
+export interface Theme extends Palette {
+  /** Reads as text on the page, a card and a pressed row. */
+  accent: string;
+  onAccent: string;
+  /** The accent as the owner chose it, before it is made to read on anything. */
+  chosenAccent: string;
+  danger: string;
+  scrim: string;
+  switchThumb: string;
+}
+
+const LIGHT: Palette = {
+  isDark: false,
+  home: ['#F8F7F5', '#EDEDF2'],
+  page: '#F2F2F7',
+  card: '#FFFFFF',
+  pressed: '#E5E5EA',
+  separator: '#D5D5DA',
+  text: '#141416',
+  secondary: '#5E5E66',
+};
+
+const DARK: Palette = {
+  isDark: true,
+  home: ['#1B1D22', '#111214'],
+  page: '#111214',
+  card: '#1C1C1E',
+  pressed: '#2C2C2E',
+  separator: '#38383A',
+  text: '#F4F4F6',
+  secondary: '#A2A2AA',
+};
+
+export const PALETTES: Record<Exclude<Settings['theme'], 'system'>, Palette> = {
+  lightCalm: LIGHT,
+  darkCalm: DARK,
+  oledBlack: { ...DARK, home: ['#000000'], page: '#000000' },
+  skyBlue: {
+    ...LIGHT,
+    home: ['#BCD9F2', '#E9F3FB'],
+    page: '#E1EEF9',
+    card: '#F9FCFF',
+    pressed: '#D3E4F3',
+    separator: '#C2D5E6',
+    text: '#0F2233',
+    secondary: '#465C70',
+  },
+};
+
+export const DEFAULT_ACCENT = '#2F7D70';
+
+export const ACCENTS = [
+  { name: 'Pine', color: DEFAULT_ACCENT },
+  { name: 'Ocean', color: '#3573C4' },
+  { name: 'Iris', color: '#7562C9' },
+  { name: 'Rose', color: '#C24E76' },
+  { name: 'Clay', color: '#BF5F34' },
+  { name: 'Slate', color: '#66707C' },
+];
+
+export const MODE_COLORS: Record<ModeId, string> = {
+  personal: '#C97B52',
+  work: '#4C84CC',
+  study: '#8672CF',
+  sleep: '#6B7A99',
+  detox: '#4A9B7A',
+  travel: '#C9A23F',
+};
+
+export function buildTheme(name: keyof typeof PALETTES, chosenAccent: string): Theme {
+  const palette = PALETTES[name];
+  const readable = (color: string): string =>
+    readableOn(
+      color,
+      [palette.page, palette.card, palette.pressed],
+      palette.isDark ? 'light' : 'dark',
+    );
+  return {
+    ...palette,
+    accent: readable(chosenAccent),
+    onAccent: palette.card,
+    chosenAccent,
+    danger: readable('#D23B33'),
+    scrim: 'rgba(0, 0, 0, 0.4)',
+    switchThumb: '#FFFFFF',
+  };
+}

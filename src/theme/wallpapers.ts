@@ -1,0 +1,67 @@
+import { colord } from 'colord';
+
+import type { GRADIENT_IDS } from '../domain/schema';
+import { blend } from '../domain/wallpaper/cover';
+import type { Focus } from '../domain/wallpaper/geometry';
+import { samplePixels, type Sample } from '../domain/wallpaper/sample';
+
+/** What is drawn behind Home, with its sample. */
+export interface Backdrop {
+  sample: Sample;
+  /** Top to bottom. For a photo, the colour that stands in until it has loaded. */
+  colors: string[];
+  photo?: { source: string; focus: Focus };
+}
+
+/** Each stays on one side of mid-grey from top to bottom, so it needs no veil. */
+const GRADIENTS: Record<(typeof GRADIENT_IDS)[number], { name: string; colors: string[] }> = {
+  dawn: { name: 'Dawn', colors: ['#CBD3EA', '#F1DCD8', '#F8E3C8'] },
+  mist: { name: 'Mist', colors: ['#EEF1F2', '#CFDADF', '#AEC0C9'] },
+  meadow: { name: 'Meadow', colors: ['#F1EFDB', '#D3E0C2', '#A9C6A8'] },
+  dusk: { name: 'Dusk', colors: ['#1F2442', '#4B3F63', '#8A5A63'] },
+  forest: { name: 'Forest', colors: ['#33594F', '#1E3B37', '#101F20'] },
+  deep: { name: 'Deep', colors: ['#27496D', '#162B47', '#0A1322'] },
+};
+
+export const GRADIENT_CHOICES = Object.entries(GRADIENTS).map(([id, gradient]) => ({
+  uri: `gradient:${id}`,
+  ...gradient,
+}));
+
+export const COLOR_CHOICES = Object.entries({
+  White: '#FFFFFF',
+  Sand: '#E9DFCE',
+  Sage: '#C3D1BF',
+  Plum: '#4A3548',
+  Navy: '#22324A',
+  Black: '#000000',
+}).map(([name, color]) => ({ uri: `color:${color}`, name, colors: [color] }));
+
+const GRADIENT_ROWS = 64;
+
+export function gradientBackdrop(colors: string[]): Backdrop {
+  const stops = colors.map((color) => colord(color).toRgb());
+  const rgba = Array.from({ length: GRADIENT_ROWS }, (_, row) => {
+    const at = (row / (GRADIENT_ROWS - 1)) * (stops.length - 1);
+    const [from, to] = [stops[Math.floor(at)]!, stops[Math.ceil(at)]!];
+    return (['r', 'g', 'b', 'a'] as const).map((part) => blend(from[part], to[part], at % 1));
+  }).flat();
+  return { colors, sample: samplePixels(rgba, { width: 1, height: GRADIENT_ROWS }, 1) };
+}
+
+/** For a `gradient:` or `color:` wallpaper. */
+export const builtInColors = (uri: string): string[] =>
+  GRADIENT_CHOICES.find((choice) => choice.uri === uri)?.colors ?? [uri.slice('color:'.length)];
+
+export function photoBackdrop(source: string, sample: Sample, focus: Focus): Backdrop {
+  const grey = sample.mean.reduce((sum, cell) => sum + cell, 0) / sample.mean.length;
+  return {
+    sample,
+    colors: [colord({ r: grey, g: grey, b: grey }).toHex()],
+    photo: { source, focus },
+  };
+}
+
+export const wallpaperName = (uri: string): string =>
+  [...GRADIENT_CHOICES, ...COLOR_CHOICES].find((choice) => choice.uri === uri)?.name ??
+  (uri.startsWith('color:') ? 'Colour' : 'Photo');
