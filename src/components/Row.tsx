@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+
+import { durations } from '../theme/motion';
+import { useTheme } from '../theme/ThemeProvider';
+import { radius, space } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Label, type LabelProps } from './Label';
+
+export interface RowProps extends Omit<PressableProps, 'style' | 'children'> {
+  title: string;
+  detail?: string;
+  /** Shown at the end of the row. */
+  value?: string;
+  tone?: LabelProps['tone'];
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Decoration, inside the row's own touch area. */
+  trailing?: ReactNode;
+  /** Controls of their own, beside the row. */
+  actions?: ReactNode;
+  /** It leads to another screen. */
+  leadsOn?: boolean;
+}
+
+export function Row({
+  title,
+  detail,
+  value,
+  tone,
+  icon,
+  leading,
+  trailing,
+  actions,
+  leadsOn,
+  ...props
+}: RowProps): ReactElement {
+  const theme = useTheme();
+  const content = (
+    <>
+      {icon && (
+        <View style={[styles.tile, { backgroundColor: theme.pressed }]}>
+          <Icon name={icon} size={18} color={tone === 'danger' ? theme.danger : theme.accent} />
+        </View>
+      )}
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Label tone={tone}>{title}</Label>
+          {detail !== undefined && (
+            <Label variant="footnote" tone="secondary">
+              {detail}
+            </Label>
+          )}
+        </View>
+        {value !== undefined && (
+          <Label variant="subhead" tone="secondary">
+            {value}
+          </Label>
+        )}
+      </View>
+      {trailing}
+      {leadsOn && <Icon name="chevron-forward" size={16} color={theme.secondary} />}
+    </>
+  );
+  const row = props.onPress ? (
+    <Pressable
+      role="button"
+      aria-label={[title, detail, value].filter(Boolean).join(', ')}
+      delayLongPress={durations.hold}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: theme.pressed }]}
+      {...props}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View style={styles.row} accessible {...props}>
+      {content}
+    </View>
+  );
+  return actions ? (
+    <View style={styles.withActions}>
+      <View style={styles.main}>{row}</View>
+      {actions}
+    </View>
+  ) : (
+    row
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  tile: {
+    alignItems: 'center',
+    borderRadius: radius.sm,
+    height: 30,
+    justifyContent: 'center',
+    width: 30,
+  },
+  // At large text sizes the value drops below the title.
+  texts: {
+    alignItems: 'center',
+    columnGap: space.sm,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  titles: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  withActions: { alignItems: 'center', flexDirection: 'row', paddingRight: space.xs },
+  main: { flex: 1 },
+});

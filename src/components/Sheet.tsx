@@ -1,0 +1,98 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Easing, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modalize } from 'react-native-modalize';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durations, springs } from '../theme/motion';
+import { useReducedMotion, useTheme } from '../theme/ThemeProvider';
+import { radius, space } from '../theme/tokens';
+import { Fade } from './Fade';
+
+interface Props {
+  /** A sheet opens once. Mount a new one to open it again. */
+  isOpen: boolean;
+  onClose: () => void;
+  /** It has left the screen and can be unmounted. */
+  onGone: () => void;
+  children: ReactNode;
+}
+
+/** The only user of react-native-modalize. */
+export function Sheet({ isOpen, onClose, onGone, children }: Props): ReactElement {
+  const theme = useTheme();
+  const isReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
+  const outsideFrame = useWindowDimensions().height - useSafeAreaFrame().height;
+  const modal = useRef<Modalize>(null);
+  const openedAt = useRef(0);
+  const isLeaving = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) {
+      openedAt.current = performance.now();
+      modal.current?.open();
+    } else if (!isLeaving.current) {
+      modal.current?.close();
+    }
+  }, [isOpen]);
+
+  const timing = (duration: number): { duration: number; easing: (t: number) => number } => ({
+    duration: isReduced ? durations.reduced : duration,
+    easing: Easing.out(Easing.ease),
+  });
+
+  return (
+    <View style={[StyleSheet.absoluteFill, !isOpen && styles.leaving]} aria-hidden={!isOpen}>
+      <Fade isVisible={isOpen} style={[styles.scrim, { backgroundColor: theme.scrim }]}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          style={styles.scrim}
+          // The second half of a double tap must not close what the first half opened.
+          onPress={() => performance.now() - openedAt.current > durations.enter && onClose()}
+        />
+      </Fade>
+      <View style={[StyleSheet.absoluteFill, styles.passThrough]}>
+        <Modalize
+          ref={modal}
+          adjustToContentHeight
+          withOverlay={false}
+          handlePosition="inside"
+          modalTopOffset={outsideFrame + insets.top + space.lg}
+          modalStyle={[styles.sheet, { backgroundColor: theme.page, borderColor: theme.separator }]}
+          handleStyle={{ backgroundColor: theme.separator }}
+          openAnimationConfig={{
+            timing: timing(durations.enter),
+            ...(!isReduced && { spring: springs.sheet }),
+          }}
+          closeAnimationConfig={{ timing: timing(durations.leave) }}
+          onClose={() => {
+            isLeaving.current = true;
+            if (isOpen) onClose();
+          }}
+          onClosed={onGone}
+          onBackButtonPress={() => {
+            onClose();
+            return true;
+          }}
+        >
+          <View role="dialog" style={[styles.content, { paddingBottom: insets.bottom + space.md }]}>
+            {children}
+          </View>
+        </Modalize>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  leaving: { pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'box-none' },
+  scrim: { flex: 1 },
+  sheet: {
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  content: { gap: space.md, paddingHorizontal: space.md, paddingTop: space.xl },
+});

@@ -1,0 +1,129 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppIcon, iconShape } from '../../components/AppIcon';
+import { Badge, withBadge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { InkCard } from '../../components/wallpaper/InkCard';
+import { useInk, useTextColor } from '../../components/wallpaper/inkContext';
+import { InkText } from '../../components/wallpaper/InkText';
+import { useMark } from '../../components/wallpaper/useMark';
+import { useBadgeCount } from '../../hooks/useBadgeCount';
+import type { HomeEntry } from '../../hooks/useHomeModel';
+import { openApp, openAppMenu } from '../../store/launch';
+import { openSheet } from '../../store/ui';
+import { durations } from '../../theme/motion';
+import { space, TOUCH_TARGET } from '../../theme/tokens';
+import { useLiveId } from './controls';
+
+interface Props {
+  entry: HomeEntry;
+  /** Given in the icon style only. */
+  cell?: { width: number; iconSize: number };
+}
+
+function ItemBadge({
+  count,
+  style,
+}: {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
+  const { accentFill, onAccent } = useInk();
+  return <Badge count={count} fill={accentFill} text={onAccent} style={style} />;
+}
+
+function FolderMark(): ReactElement {
+  const node = useMark<View>('items', 'text');
+  return (
+    <View ref={node} collapsable={false}>
+      <Icon name="folder-outline" size={18} color={useTextColor()} />
+    </View>
+  );
+}
+
+function FolderTile({ entry, size }: { entry: HomeEntry; size: number }): ReactElement {
+  return (
+    <InkCard
+      area="folders"
+      style={[styles.folder, iconShape(size), { gap: size * 0.06, padding: size * 0.13 }]}
+    >
+      {entry.apps.slice(0, 4).map((app) => (
+        <AppIcon key={app.id} uri={app.iconUri} size={Math.floor(size * 0.32)} />
+      ))}
+    </InkCard>
+  );
+}
+
+export const HomeItem = memo(function HomeItem({ entry, cell }: Props): ReactElement {
+  const { id, name, isFolder, apps } = entry;
+  const count = useBadgeCount(apps.map((app) => app.id));
+  const isEmpty = apps.length === 0;
+  const showFolder = (): void => openSheet({ kind: 'folder', folderId: id });
+  const hint = isEmpty && (
+    <InkText area="items" variant="footnote">
+      Empty
+    </InkText>
+  );
+
+  return (
+    <Pressable
+      testID={useLiveId(`${isFolder ? 'folder' : 'app'}:${id}`)}
+      role="button"
+      aria-label={withBadge(isFolder ? `${name}, ${isEmpty ? 'empty ' : ''}folder` : name, count)}
+      delayLongPress={durations.hold}
+      onPress={isFolder ? showFolder : () => openApp(id)}
+      onLongPress={isFolder ? showFolder : () => openAppMenu(id)}
+      style={({ pressed }) => [
+        cell ? [styles.cell, { width: cell.width }] : styles.row,
+        pressed && styles.pressed,
+      ]}
+    >
+      {cell ? (
+        <>
+          <View style={styles.icon}>
+            {isFolder ? (
+              <FolderTile entry={entry} size={cell.iconSize} />
+            ) : (
+              <AppIcon uri={apps[0]?.iconUri ?? null} size={cell.iconSize} />
+            )}
+            {count > 0 && <ItemBadge count={count} style={styles.corner} />}
+          </View>
+          <InkText area="items" variant="footnote" numberOfLines={2} style={styles.caption}>
+            {name}
+          </InkText>
+          {hint}
+        </>
+      ) : (
+        <>
+          <InkText area="items" variant="homeLabel" numberOfLines={3} style={styles.name}>
+            {name}
+          </InkText>
+          {isFolder && <FolderMark />}
+          {hint}
+          {count > 0 && <ItemBadge count={count} />}
+        </>
+      )}
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    gap: 10,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    minWidth: '45%',
+    paddingVertical: space.xs,
+  },
+  name: { flexShrink: 1 },
+  cell: { alignItems: 'center', paddingHorizontal: 2, paddingVertical: 10 },
+  icon: { marginBottom: 6 },
+  caption: { maxWidth: '100%', textAlign: 'center' },
+  corner: { position: 'absolute', right: -6, top: -6 },
+  folder: { alignContent: 'flex-start', flexDirection: 'row', flexWrap: 'wrap' },
+  pressed: { opacity: 0.6, transform: [{ scale: 0.98 }] },
+});

@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { InkScroll } from '../../components/wallpaper/InkScroll';
+import { WallpaperSurface } from '../../components/wallpaper/WallpaperSurface';
+import type { HomeModel } from '../../hooks/useHomeModel';
+import { reportBrokenPhoto } from '../../store/wallpaper';
+import { grid, space } from '../../theme/tokens';
+import type { Backdrop } from '../../theme/wallpapers';
+import { Clock } from './Clock';
+import { useLiveId } from './controls';
+import { Dock } from './Dock';
+import { HomeItems } from './HomeItems';
+import { Prompts } from './Prompts';
+import { WidgetSlot } from './WidgetSlot';
+
+interface Props {
+  model: HomeModel;
+  backdrop: Backdrop;
+  ownsBars: boolean;
+  onPhotoShown?: () => void;
+  onOverflow?: (overflows: boolean) => void;
+}
+
+/** One mode's Home on one wallpaper. */
+export const HomeScene = memo(function HomeScene({
+  model,
+  onOverflow,
+  ...surface
+}: Props): ReactElement {
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const margin = Math.round(width * grid.marginShare);
+  // A long list gives up some of the air above the clock before it has to scroll.
+  const isTight = model.style === 'list' && model.entries.length > 8;
+  const paddingTop = Math.round(height * (isTight ? 0.035 : 0.08));
+  const air = isTight ? space.sm : 20;
+  return (
+    <WallpaperSurface testID={useLiveId('home')} onPhotoBroken={reportBrokenPhoto} {...surface}>
+      <View style={[styles.scene, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <InkScroll onOverflow={onOverflow} contentStyle={{ paddingHorizontal: margin, paddingTop }}>
+          <Clock isCentred={model.style === 'icons'} />
+          <View
+            style={[
+              styles.cards,
+              { marginHorizontal: Math.min(0, 20 - margin), marginVertical: air },
+            ]}
+          >
+            <Prompts model={model} />
+            {model.widgets.map((widget) => (
+              <WidgetSlot key={widget.id} widget={widget} />
+            ))}
+          </View>
+          <HomeItems entries={model.entries} style={model.style} />
+        </InkScroll>
+        <Dock modeId={model.modeId} />
+      </View>
+    </WallpaperSurface>
+  );
+});
+
+const styles = StyleSheet.create({ scene: { flex: 1 }, cards: { gap: space.sm } });

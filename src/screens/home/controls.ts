@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+
+import type { GestureAction } from '../../domain/types';
+
+export type HomeAction = GestureAction | 'addApps';
+
+/** Null in a Home that is only a picture: a preview, or one that is fading out. */
+export const RunActionContext = createContext<((action: HomeAction) => void) | null>(null);
+
+export const useRunAction = (): ((action: HomeAction) => void) =>
+  use(RunActionContext) ?? (() => {});
+
+/** A picture of Home has no test ids, so each id names one element. */
+export const useLiveId = (testID: string): string | undefined =>
+  use(RunActionContext) ? testID : undefined;

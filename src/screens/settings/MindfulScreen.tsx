@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppIcon } from '../../components/AppIcon';
+import { Group } from '../../components/Group';
+import { IconButton } from '../../components/IconButton';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { SwitchRow } from '../../components/SwitchRow';
+import { PAUSE_SECONDS } from '../../domain/limits';
+import { nameOf } from '../../domain/search';
+import { clamp } from '../../domain/wallpaper/geometry';
+import { useAppsWith } from '../../hooks/useAppsWith';
+import { changeAppPrefs, changeSettings } from '../../store/setup';
+import { useStored } from '../../store/stored';
+import { useTheme } from '../../theme/ThemeProvider';
+
+export function MindfulScreen(): ReactElement {
+  const theme = useTheme();
+  const { navigate } = useNavigation();
+  const seconds = useStored((state) => state.settings.pauseSeconds);
+  const apps = useAppsWith((prefs) => prefs.distracting || prefs.mindfulOpen);
+  const step = (by: number) => () =>
+    changeSettings({ pauseSeconds: clamp(seconds + by, PAUSE_SECONDS.min, PAUSE_SECONDS.max) });
+
+  return (
+    <Page title="Mindful Open">
+      <Group
+        note={`From ${PAUSE_SECONDS.min} to ${PAUSE_SECONDS.max} seconds. Apps opened from a notification have no pause.`}
+      >
+        <Row
+          title="Pause"
+          value={`${seconds} s`}
+          actions={
+            <>
+              <IconButton
+                label="Shorter pause"
+                icon="remove"
+                color={theme.accent}
+                onPress={step(-1)}
+              />
+              <IconButton label="Longer pause" icon="add" color={theme.accent} onPress={step(1)} />
+            </>
+          }
+        />
+      </Group>
+      <Group
+        title="Distracting apps"
+        note="With its pause off, an app opens at once but still counts as distracting."
+      >
+        {apps.map(({ app, prefs }) => (
+          <SwitchRow
+            key={app.id}
+            testID={`app:${app.id}`}
+            title={nameOf(app)}
+            aria-label={`Pause before ${nameOf(app)}`}
+            leading={<AppIcon uri={app.iconUri} size={30} />}
+            isOn={prefs.mindfulOpen}
+            onChange={(mindfulOpen) => changeAppPrefs(app.id, { mindfulOpen })}
+          />
+        ))}
+        <Row
+          icon="add"
+          tone="accent"
+          title="Choose apps"
+          onPress={() => navigate('DistractingApps')}
+        />
+      </Group>
+    </Page>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppIcon } from '../../components/AppIcon';
+import { Group } from '../../components/Group';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { nameOf } from '../../domain/search';
+import { useAppsWith } from '../../hooks/useAppsWith';
+import { NeedsUsageAccess } from '../AccessRows';
+
+export function TimersScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const apps = useAppsWith((prefs) => prefs.dailyLimitMin !== null);
+  return (
+    <Page title="Timers">
+      <NeedsUsageAccess detail="Timers are off until you allow it" />
+      <Group note="Limits are soft. Once one is used, the launcher asks before it opens the app again.">
+        {apps.map(({ app, prefs }) => (
+          <Row
+            key={app.id}
+            testID={`app:${app.id}`}
+            title={nameOf(app)}
+            value={`${prefs.dailyLimitMin} min a day`}
+            leading={<AppIcon uri={app.iconUri} size={30} />}
+            leadsOn
+            onPress={() => navigate('TimerEditor', { appId: app.id })}
+          />
+        ))}
+        <Row icon="add" tone="accent" title="Add a timer" onPress={() => navigate('TimerApp')} />
+      </Group>
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppIcon } from '../../components/AppIcon';
+import { Badge, withBadge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Group } from '../../components/Group';
+import { Heading } from '../../components/Heading';
+import { Row } from '../../components/Row';
+import { nameOf } from '../../domain/search';
+import { useBadgeCount } from '../../hooks/useBadgeCount';
+import { findApp } from '../../store/apps';
+import { openApp, openAppMenu } from '../../store/launch';
+import { useStored } from '../../store/stored';
+import { closing } from '../../store/ui';
+import { useTheme } from '../../theme/ThemeProvider';
+
+function FolderApp({ appId }: { appId: string }): ReactElement {
+  const theme = useTheme();
+  const app = findApp(appId);
+  const count = useBadgeCount([appId]);
+  return (
+    <Row
+      testID={`app:${appId}`}
+      title={nameOf(app)}
+      aria-label={withBadge(nameOf(app), count)}
+      leading={<AppIcon uri={app.iconUri} />}
+      trailing={count > 0 && <Badge count={count} fill={theme.accent} text={theme.onAccent} />}
+      onPress={() => openApp(appId)}
+      onLongPress={() => openAppMenu(appId)}
+    />
+  );
+}
+
+export function FolderSheet({ folderId }: { folderId: string }): ReactElement | null {
+  const navigation = useNavigation();
+  const folder = useStored((state) => state.folders.find(({ id }) => id === folderId));
+  if (!folder) return null;
+  const { name, modeId, packageNames } = folder;
+  return (
+    <>
+      <Heading title={name}>
+        {packageNames.length === 0
+          ? 'This folder is empty. Edit it to add apps or delete it.'
+          : undefined}
+      </Heading>
+      <Group>
+        {packageNames.map((appId) => (
+          <FolderApp key={appId} appId={appId} />
+        ))}
+      </Group>
+      <Button
+        kind="plain"
+        title="Edit folder"
+        onPress={closing(() => navigation.navigate('FolderEditor', { modeId, folderId }))}
+      />
+    </>
+  );
+}

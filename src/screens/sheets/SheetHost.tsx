@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+
+import { Sheet } from '../../components/Sheet';
+import { closeSheet, useUi, type SheetRequest } from '../../store/ui';
+import { AppMenu, FolderChoice, HideQuestion } from './AppMenu';
+import { FolderSheet } from './FolderSheet';
+import { LockExplanation, WidgetMenu } from './Questions';
+import { ModeSwitcher } from './ModeSwitcher';
+import { TimerSheet } from './TimerSheet';
+
+function contentOf(request: SheetRequest): ReactElement {
+  switch (request.kind) {
+    case 'modes':
+      return <ModeSwitcher />;
+    case 'app':
+      return <AppMenu appId={request.appId} />;
+    case 'hide':
+      return <HideQuestion appId={request.appId} />;
+    case 'chooseFolder':
+      return <FolderChoice appId={request.appId} />;
+    case 'folder':
+      return <FolderSheet folderId={request.folderId} />;
+    case 'timer':
+      return <TimerSheet reading={request.reading} />;
+    case 'widget':
+      return <WidgetMenu widgetId={request.widgetId} />;
+    case 'lock':
+      return <LockExplanation />;
+  }
+}
+
+/** Shows the sheet that is asked for, and keeps the last one's content while it slides away. */
+export function SheetHost(): ReactElement | null {
+  const request = useUi((ui) => ui.sheet);
+  const [shown, setShown] = useState({
+    request,
+    content: request && contentOf(request),
+    opening: 0,
+  });
+  if (request !== shown.request) {
+    const isOpening = request !== null && shown.request === null;
+    setShown({
+      request,
+      content: request ? contentOf(request) : shown.content,
+      opening: shown.opening + (isOpening ? 1 : 0),
+    });
+  }
+
+  const forget = (): void =>
+    setShown((now) =>
+      now.opening === shown.opening && !now.request ? { ...now, content: null } : now,
+    );
+  return (
+    shown.content && (
+      <Sheet key={shown.opening} isOpen={request !== null} onClose={closeSheet} onGone={forget}>
+        {shown.content}
+      </Sheet>
+    )
+  );
+}
