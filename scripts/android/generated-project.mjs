@@ -8,7 +8,7 @@ import { ROOT, run } from './commands.mjs';
 
 const { AndroidConfig, XML } = plugins;
 const MODULE = path.join(ROOT, 'modules/device-apps/android/src/main');
-const RELEASE_PERMISSIONS = ['PACKAGE_USAGE_STATS', 'VIBRATE'];
+const RELEASE_PERMISSIONS = ['PACKAGE_USAGE_STATS', 'QUERY_ALL_PACKAGES', 'VIBRATE'];
 
 const nameOf = (element) => element.$['android:name'];
 const shortName = (element) => nameOf(element).split('.').pop();
