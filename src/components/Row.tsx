@@ -2,10 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 
 import { durations } from '../theme/motion';
+import { useTextScale } from '../theme/textScale';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Label, type LabelProps } from './Label';
+
+/** The least width that a title gets before its value drops below it. */
+const TITLE_ROOM = 110;
 
 export interface RowProps extends Omit<PressableProps, 'style' | 'children'> {
   title: string;
@@ -36,6 +40,7 @@ export function Row({
   ...props
 }: RowProps): ReactElement {
   const theme = useTheme();
+  const scale = useTextScale();
   const content = (
     <>
       {icon && (
@@ -45,7 +50,7 @@ export function Row({
       )}
       {leading}
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: TITLE_ROOM * scale }]}>
           <Label tone={tone}>{title}</Label>
           {detail !== undefined && (
             <Label variant="footnote" tone="secondary">
@@ -104,7 +109,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 30,
   },
-  // At large text sizes the value drops below the title.
   texts: {
     alignItems: 'center',
     columnGap: space.sm,

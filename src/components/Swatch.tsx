@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   sample: { borderWidth: StyleSheet.hairlineWidth, overflow: 'hidden' },
   dot: { borderRadius: radius.pill, height: 36, width: 36 },
   screen: { aspectRatio: 0.72, borderRadius: radius.md },
-  name: { textAlign: 'center' },
+  name: { paddingHorizontal: space.xs, textAlign: 'center' },
 });

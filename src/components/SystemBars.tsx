@@ -1,6 +1,7 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import type { Tone } from '../domain/wallpaper/cover';
 import { useTheme } from '../theme/ThemeProvider';
@@ -20,4 +21,11 @@ export function SystemBars({
       <NavigationBar style={navigation ?? onPage} />
     </>
   );
+}
+
+/** The library skips a style that it has sent before, though a new activity has never had it. */
+export function resendNavigationBarStyle(): void {
+  if (Platform.OS !== 'android') return;
+  NavigationBar.setStyle('dark');
+  NavigationBar.setStyle('light');
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { appsOf, itemsOf } from './items';
-import { MAX_HOME_ITEMS, MAX_WIDGETS_PER_MODE } from './limits';
+import { MAX_BACKUP_BYTES, MAX_HOME_ITEMS, MAX_WIDGETS_PER_MODE } from './limits';
 import { setupOf } from './prefs';
 import { Refusal } from './Refusal';
 import { distinctBy, MODE_IDS, ownId, portableWidget, setupSchema } from './schema';
@@ -53,6 +53,8 @@ export const unreadableBackup = (): Refusal => new Refusal(UNREADABLE_BACKUP);
 
 /** Throws a Refusal for anything but a whole, valid backup of a version that we know. */
 export function readBackup(text: string): Backup {
+  // Some document providers report no size, so the text is held to the limit too.
+  if (text.length > MAX_BACKUP_BYTES) throw unreadableBackup();
   let file;
   try {
     // trim() also takes off the byte-order mark that some editors add.

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 
 import { CrashGuard } from '../components/CrashGuard';
-import { SystemBars } from '../components/SystemBars';
+import { resendNavigationBarStyle, SystemBars } from '../components/SystemBars';
 import { CrashScreen } from '../screens/CrashScreen';
 import { Notices } from '../screens/Notices';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -17,6 +17,7 @@ export function Root(): ReactElement {
   const accent = useStored((state) => state.settings.accent);
   const isOnboarded = useStored((state) => state.onboarding.done);
   const reducedMotion = usePhone((phone) => phone.reducedMotion);
+  useLayoutEffect(() => resendNavigationBarStyle(), []);
   useEffect(() => followPhone(), []);
   return (
     <ThemeProvider theme={theme} accent={accent} reducedMotion={reducedMotion}>

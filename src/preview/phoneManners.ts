@@ -10,6 +10,11 @@ const backListeners: (() => boolean | null | undefined)[] = [];
 export const pressBack = (): void =>
   void [...backListeners].reverse().some((listener) => listener());
 
+const scrolls = (target: EventTarget): boolean =>
+  target instanceof HTMLElement &&
+  target.scrollHeight > target.clientHeight &&
+  getComputedStyle(target).overflowY === 'auto';
+
 /** Gives the page what Android gives an app, where a browser differs. */
 export function behaveLikeAPhone(): void {
   BackHandler.addEventListener = (_name, listener) => {
@@ -39,6 +44,18 @@ export function behaveLikeAPhone(): void {
       if (hasMoved || isElsewhere) click.stopPropagation();
     },
     true,
+  );
+  // Left to the browser, a swipe ends in an unseen fling, and the next tap only stops it.
+  window.addEventListener(
+    'touchmove',
+    (move) => {
+      const touch = move.touches[0];
+      const distance =
+        down && touch ? Math.hypot(touch.clientX - down.x, touch.clientY - down.y) : 0;
+      if (move.cancelable && distance > SLOP && !move.composedPath().some(scrolls))
+        move.preventDefault();
+    },
+    { passive: false },
   );
   window.addEventListener(
     'contextmenu',

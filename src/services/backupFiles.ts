@@ -23,7 +23,10 @@ export async function shareFile(name: string, text: string): Promise<void> {
 
 /** Resolves to false if the owner picks no folder. */
 export async function saveToFolder(name: string, text: string): Promise<boolean> {
-  const folder = await Directory.pickDirectoryAsync().catch(() => undefined);
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+    return undefined;
+  });
   folder?.createFile(name, MIME_TYPE).write(text);
   return folder !== undefined;
 }

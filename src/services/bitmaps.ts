@@ -24,9 +24,10 @@ async function redraw(source: Picture, cut: Cut, options: SaveOptions): Promise<
     maxWidth: source.width,
     maxHeight: source.height,
   });
-  const context = ImageManipulator.manipulate(decoded);
-  const bitmaps: { release(): void }[] = [decoded, context];
+  const bitmaps: { release(): void }[] = [decoded];
   try {
+    const context = ImageManipulator.manipulate(decoded);
+    bitmaps.push(context);
     const whole = await context.renderAsync();
     bitmaps.push(whole);
     const { crop, size } = cut({ width: whole.width, height: whole.height });

@@ -49,8 +49,7 @@ export async function prepare(): Promise<void> {
 const hasTimer = (): boolean =>
   useStored.getState().appPrefs.some(({ dailyLimitMin }) => dailyLimitMin !== null);
 
-/** Follows the phone once Home is showing. Returns the function that stops. */
-export function followPhone(): () => void {
+function startFollowing(): () => void {
   const setReducedMotion = (reducedMotion: boolean): void => usePhone.setState({ reducedMotion });
   void AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion);
   const motion = AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
@@ -84,4 +83,16 @@ export function followPhone(): () => void {
   device.watchUsage(hasTimer());
   refresh();
   return () => stops.forEach((stop) => stop());
+}
+
+let roots = 0;
+let stopFollowing: (() => void) | undefined;
+
+/** Follows the phone while any root is mounted: Android can mount a new one before the old goes. */
+export function followPhone(): () => void {
+  if (roots++ === 0) stopFollowing = startFollowing();
+  else refresh();
+  return () => {
+    if (--roots === 0) stopFollowing?.();
+  };
 }

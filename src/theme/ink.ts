@@ -60,15 +60,15 @@ const SHADES = {
   light: { text: 255, veil: 0, card: 44, panel: 12, edge: 0.12 },
   dark: { text: 16, veil: 255, card: 255, panel: 250, edge: 0.35 },
 };
-const LEAST_OPACITY = { text: 0, card: 0.5, panel: 0.74 };
+const LEAST_OPACITY = { text: 0, card: 0.36, panel: 0.74 };
 /** Glyphs reach a little outside their line box. */
-const TEXT_MARGIN = 6;
+const TEXT_MARGIN = 2;
 /** A veil this near an edge of the screen runs off it, and reads as shade and not as a blot. */
-const EDGE_REACH = 84;
+const EDGE_REACH = 32;
 const BAR_HEIGHT = 32;
 
 /** A stronger veil fades over a longer way, so that its slope stays too gentle to see as an edge. */
-const featherFor = (opacity: number): number => Math.round(64 + 140 * opacity);
+const featherFor = (opacity: number): number => Math.round(40 + 90 * opacity);
 
 function runOffEdges({ x, y, width, height }: Box, screen: Size): Box {
   const left = x < EDGE_REACH ? 0 : x;

@@ -1,7 +1,7 @@
 import { luminanceOfGrey, type Reading } from './sample';
 
 /** A little over WCAG's 4.5, to absorb rounding in the sample and in the compositor. */
-export const TARGET_CONTRAST = 4.65;
+export const TARGET_CONTRAST = 4.6;
 
 /** The colour of the text. */
 export type Tone = 'light' | 'dark';

@@ -29,7 +29,7 @@ export function ModeSwitcher(): ReactElement {
   // The sheet slides away as it was, and leaves the frame to the Home that is arriving.
   const [activeId] = useState(useStored.getState().active.modeId);
   const [asksDuration, setAsksDuration] = useState(false);
-  const minWidth = useTextScale() > 1.3 ? '45%' : '30%';
+  const flexBasis = useTextScale() > 1.3 ? '45%' : '30%';
   if (asksDuration) return <DetoxDurations />;
 
   function choose(modeId: ModeId): void {
@@ -54,7 +54,7 @@ export function ModeSwitcher(): ReactElement {
               onPress={() => choose(modeId)}
               style={[
                 styles.tile,
-                { backgroundColor: isActive ? theme.accent : theme.card, minWidth },
+                { backgroundColor: isActive ? theme.accent : theme.card, flexBasis },
               ]}
             >
               <Icon
