@@ -41,14 +41,16 @@ export function Row({
 }: RowProps): ReactElement {
   const theme = useTheme();
   const scale = useTextScale();
+  // Very large text needs the room that pictures would take.
+  const hasRoom = scale <= 1.6;
   const content = (
     <>
-      {icon && (
+      {hasRoom && icon && (
         <View style={[styles.tile, { backgroundColor: theme.pressed }]}>
           <Icon name={icon} size={18} color={tone === 'danger' ? theme.danger : theme.accent} />
         </View>
       )}
-      {leading}
+      {(hasRoom || !actions) && leading}
       <View style={styles.texts}>
         <View style={[styles.titles, { flexBasis: TITLE_ROOM * scale }]}>
           <Label tone={tone}>{title}</Label>

@@ -18,7 +18,7 @@ export function SearchInput({ color, hintColor, ...props }: Props): ReactElement
       <Icon name="search" size={18} color={hintColor} />
       <TextInput
         aria-label="Search apps"
-        placeholder="Search apps"
+        placeholder="Search"
         placeholderTextColor={hintColor}
         autoCapitalize="none"
         autoCorrect={false}

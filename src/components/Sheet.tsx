@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Easing, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Easing, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,7 +22,10 @@ export function Sheet({ isOpen, onClose, onGone, children }: Props): ReactElemen
   const theme = useTheme();
   const isReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
-  const outsideFrame = useWindowDimensions().height - useSafeAreaFrame().height;
+  const frame = useSafeAreaFrame();
+  const outsideFrame = useWindowDimensions().height - frame.height;
+  const maxHeight = frame.height - insets.top - space.xxl;
+  const [overflows, setOverflows] = useState(false);
   const modal = useRef<Modalize>(null);
   const openedAt = useRef(0);
   const isLeaving = useRef(false);
@@ -57,6 +60,8 @@ export function Sheet({ isOpen, onClose, onGone, children }: Props): ReactElemen
           ref={modal}
           adjustToContentHeight
           withOverlay={false}
+          // Content that overflows takes the drag for its scrolling.
+          panGestureEnabled={!overflows}
           handlePosition="inside"
           modalTopOffset={outsideFrame + insets.top + space.lg}
           modalStyle={[styles.sheet, { backgroundColor: theme.page, borderColor: theme.separator }]}
@@ -76,9 +81,19 @@ export function Sheet({ isOpen, onClose, onGone, children }: Props): ReactElemen
             return true;
           }}
         >
-          <View role="dialog" style={[styles.content, { paddingBottom: insets.bottom + space.md }]}>
-            {children}
-          </View>
+          <ScrollView
+            scrollEnabled={overflows}
+            nestedScrollEnabled
+            onContentSizeChange={(_, height) => setOverflows(height > maxHeight)}
+            style={{ maxHeight }}
+          >
+            <View
+              role="dialog"
+              style={[styles.content, { paddingBottom: insets.bottom + space.md }]}
+            >
+              {children}
+            </View>
+          </ScrollView>
         </Modalize>
       </View>
     </View>

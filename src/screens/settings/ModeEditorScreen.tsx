@@ -30,7 +30,9 @@ export function ModeEditorScreen({ route }: StaticScreenProps<{ modeId: ModeId }
     <Page title={MODE_NAMES[modeId]} isList>
       <ReorderableList
         data={items}
-        keyExtractor={(item) => item.id}
+        // The list learns where a row lies from its layout event, which a browser sends only on
+        // mounting or resizing. The open row keeps its key, and with it a screen reader's focus.
+        keyExtractor={({ id }, index) => (id === openId ? id : `${id}:${index}:${openId}`)}
         onReorder={({ from, to }) => move(from, to)}
         initialNumToRender={MAX_HOME_ITEMS}
         contentContainerStyle={styles.content}

@@ -29,7 +29,8 @@ export function ModeSwitcher(): ReactElement {
   // The sheet slides away as it was, and leaves the frame to the Home that is arriving.
   const [activeId] = useState(useStored.getState().active.modeId);
   const [asksDuration, setAsksDuration] = useState(false);
-  const flexBasis = useTextScale() > 1.3 ? '45%' : '30%';
+  const scale = useTextScale();
+  const flexBasis = scale > 1.6 ? '100%' : scale > 1.1 ? '45%' : '30%';
   if (asksDuration) return <DetoxDurations />;
 
   function choose(modeId: ModeId): void {
