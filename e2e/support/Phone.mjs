@@ -11,13 +11,15 @@ export class Phone {
 
   /** Screens further down the stack stay in the page, so only what shows counts. */
   id = (testId) => this.page.getByTestId(testId).filter({ visible: true });
-  text = (text) => this.page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+  text = (text) =>
+    this.page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
   role = (role, name) => this.page.getByRole(role, { name });
   button = (name) => this.role('button', name);
   app = (name, list = 'home-items') => this.id(list).getByTestId(`app:${idOf(name)}`);
   appsIn = (list) => this.id(list).locator('[data-testid^="app:"], [data-testid^="folder:"]');
 
-  standIn = (call, ...args) => this.page.evaluate(([name, all]) => window.standIn[name](...all), [call, args]);
+  standIn = (call, ...args) =>
+    this.page.evaluate(([name, all]) => window.standIn[name](...all), [call, args]);
 
   /** Starts at a fixed local time, so that no test depends on when it runs. */
   async start(at = '2027-03-10T09:41:00') {
@@ -58,11 +60,14 @@ export class Phone {
 
   async touch(from, to, { holdMs = 0, steps = 8 } = {}) {
     this.cdp ??= await this.page.context().newCDPSession(this.page);
-    const send = (type, ...touchPoints) => this.cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const send = (type, ...touchPoints) =>
+      this.cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
     await send('touchStart', from);
     await this.page.waitForTimeout(holdMs);
     for (let step = 1; to && step <= steps; step++) {
-      const [x, y] = ['x', 'y'].map((axis) => from[axis] + ((to[axis] - from[axis]) * step) / steps);
+      const [x, y] = ['x', 'y'].map(
+        (axis) => from[axis] + ((to[axis] - from[axis]) * step) / steps,
+      );
       await send('touchMove', { x, y });
     }
     await send('touchEnd');
@@ -79,7 +84,10 @@ export class Phone {
 
   swipe(direction, from = { x: 300, y: 500 }) {
     const [dx, dy] = { up: [0, -1], down: [0, 1], left: [-1, 0], right: [1, 0] }[direction];
-    return this.touch(from, { x: Math.max(2, from.x + 200 * dx), y: Math.max(2, from.y + 200 * dy) });
+    return this.touch(from, {
+      x: Math.max(2, from.x + 200 * dx),
+      y: Math.max(2, from.y + 200 * dy),
+    });
   }
 
   back = () => this.page.keyboard.press('Escape');
@@ -145,7 +153,9 @@ export class Phone {
 
   async openWallpaper(modeId) {
     await this.settings();
-    await (modeId ? this.tap('settings-modes', `edit-mode:${modeId}`, 'mode-wallpaper') : this.tap('settings-wallpaper'));
+    await (modeId
+      ? this.tap('settings-modes', `edit-mode:${modeId}`, 'mode-wallpaper')
+      : this.tap('settings-wallpaper'));
   }
 
   /** Takes a built-in wallpaper's name, or an image file. */
@@ -182,8 +192,9 @@ export class Phone {
       () =>
         new Promise((resolve) => {
           indexedDB.open('launcher').onsuccess = ({ target: { result } }) => {
-            result.transaction('wallpapers').objectStore('wallpapers').getAllKeys().onsuccess = (keys) =>
-              resolve(keys.target.result);
+            result.transaction('wallpapers').objectStore('wallpapers').getAllKeys().onsuccess = (
+              keys,
+            ) => resolve(keys.target.result);
           };
         }),
     );

@@ -11,7 +11,9 @@ const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome
 const installedBrowser = () =>
   [
     process.env.CHROME_PATH,
-    ...process.env.PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name))),
+    ...process.env.PATH.split(delimiter).flatMap((folder) =>
+      NAMES.map((name) => join(folder, name)),
+    ),
     MAC_CHROME,
     chromium.executablePath(),
   ].find((path) => path && existsSync(path));
@@ -45,5 +47,8 @@ export const PHONE = {
 export async function serve(folder) {
   const server = createServer(sirv(folder, { dev: true, etag: true }));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-  return { url: `http://127.0.0.1:${server.address().port}/`, close: () => server.close().closeAllConnections() };
+  return {
+    url: `http://127.0.0.1:${server.address().port}/`,
+    close: () => server.close().closeAllConnections(),
+  };
 }

@@ -1,0 +1,79 @@
+import { unreadableIn } from './support/pixels.mjs';
+import { expect, test } from './support/test.mjs';
+
+test('at 200% on a small screen, Home and the switcher scroll by touch', async ({ phone }) => {
+  await phone.fillMode('personal', ['bank', 'books', 'browser', 'clips']);
+  await phone.page.setViewportSize({ width: 320, height: 640 });
+  await phone.scaleText(200);
+  await expect(phone.app('clips')).not.toBeInViewport();
+  const scrollTo = (target) =>
+    expect(async () => {
+      await phone.touch({ x: 250, y: 450 }, { x: 250, y: 100 });
+      await expect(target).toBeInViewport({ timeout: 1500 });
+    }).toPass({ timeout: 20_000 });
+  await scrollTo(phone.app('clips'));
+  await expect(phone.id('drawer')).toHaveCount(0);
+  await phone.id('mode-chip').click();
+  await phone.centreOf(phone.id('mode-tile:personal'));
+  await scrollTo(phone.id('mode-tile:travel'));
+});
+
+for (const theme of ['Light Calm', 'Dark Calm', 'OLED Black', 'Sky Blue']) {
+  test(`Home and Settings read in ${theme}`, async ({ phone }) => {
+    await phone.choose(theme);
+    await phone.choose('Clay');
+    await phone.switchTo('detox', 'off');
+    expect(await unreadableIn(phone.id('home'))).toEqual([]);
+    await phone.settings();
+    expect(await unreadableIn(phone.id('settings'))).toEqual([]);
+  });
+}
+
+test('Hidden apps opens nothing that Detox leaves out', async ({ phone }) => {
+  await phone.menu('maps', 'hide');
+  await phone.button('Remove from modes').tap();
+  await phone.settle();
+  await phone.switchTo('detox', 30);
+  await phone.settings('Hidden apps');
+  await phone.app('maps', 'hidden-apps').tap();
+  await expect(phone.text(/isn't one of your essentials/)).toBeVisible();
+  expect(await phone.standIn('launches')).toEqual([]);
+});
+
+test('a double tap on empty space locks the screen, once that is explained', async ({ phone }) => {
+  await phone.settings('Gestures');
+  await phone.role('radiogroup', 'Double-tap').getByRole('radio', { name: 'Lock' }).tap();
+  await phone.button('Open accessibility settings').tap();
+  await phone.home();
+  await expect(async () => {
+    await phone.page.mouse.dblclick(300, 650);
+    expect((await phone.standIn('state')).locks).toBeGreaterThan(0);
+  }).toPass({ timeout: 10_000 });
+});
+
+test('analytics queues only while it is on', async ({ phone }) => {
+  await phone.switchTo('work');
+  await phone.settings();
+  await phone.role('switch', 'Analytics').tap();
+  await phone.home();
+  await phone.switchTo('study');
+  await phone.settings('About');
+  await expect(phone.text('1 event')).toBeVisible();
+  await phone.back();
+  await phone.role('switch', 'Analytics').tap();
+  await phone.button('About').tap();
+  await expect(phone.text('Share diagnostics')).toHaveCount(0);
+});
+
+test('a crash in a screen offers a way back to Home', async ({ phone }) => {
+  await phone.page.evaluate(() => {
+    const { normalize } = String.prototype;
+    window.mend = () => Object.assign(String.prototype, { normalize });
+    Object.assign(String.prototype, { normalize: null });
+  });
+  await phone.button('All apps').tap();
+  await expect(phone.button('Choose another launcher')).toBeVisible();
+  await phone.page.evaluate(() => void window.mend());
+  await phone.button('Back to Home').tap();
+  await expect(phone.id('home-clock')).toBeVisible();
+});
