@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 
 const CORNER_SHARE = 0.24;
 
-export const iconShape = (
+export const tileStyle = (
   size: number,
 ): { width: number; height: number; borderRadius: number } => ({
   width: size,
@@ -25,7 +25,7 @@ export const AppIcon = memo(function AppIcon({
   const theme = useTheme();
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
   return uri === null || uri === brokenUri ? (
-    <View style={[styles.blank, iconShape(size), { backgroundColor: theme.pressed }]}>
+    <View style={[styles.blank, tileStyle(size), { backgroundColor: theme.pressed }]}>
       <Icon name="apps-outline" size={size / 2} color={theme.secondary} />
     </View>
   ) : (
@@ -36,7 +36,7 @@ export const AppIcon = memo(function AppIcon({
       accessible={false}
       draggable={false}
       onError={() => setBrokenUri(uri)}
-      style={iconShape(size)}
+      style={tileStyle(size)}
     />
   );
 });

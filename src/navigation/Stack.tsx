@@ -21,7 +21,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimerEditorScreen } from '../screens/settings/TimerEditorScreen';
 import { TimersScreen } from '../screens/settings/TimersScreen';
 import { WallpaperPreviewScreen } from '../screens/settings/WallpaperPreviewScreen';
-import { WallpaperScreen } from '../screens/settings/WallpaperScreen';
+import { WallpaperChoiceScreen } from '../screens/settings/WallpaperChoiceScreen';
 import { WidgetsScreen } from '../screens/settings/WidgetsScreen';
 import { useReducedMotion } from '../theme/ThemeProvider';
 import type { Routes } from './routes';
@@ -39,7 +39,7 @@ export const Stack = memo(function Stack(): ReactElement {
       <Screen name="Modes" getComponent={() => ModesScreen} />
       <Screen name="ModeEditor" getComponent={() => ModeEditorScreen} />
       <Screen name="ModeApps" getComponent={() => ModeAppsScreen} />
-      <Screen name="Wallpaper" getComponent={() => WallpaperScreen} />
+      <Screen name="Wallpaper" getComponent={() => WallpaperChoiceScreen} />
       <Screen name="WallpaperPreview" getComponent={() => WallpaperPreviewScreen} />
       <Screen name="Folders" getComponent={() => FoldersScreen} />
       <Screen name="FolderEditor" getComponent={() => FolderEditorScreen} />

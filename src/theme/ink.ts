@@ -67,8 +67,14 @@ const TEXT_MARGIN = 2;
 const EDGE_REACH = 32;
 const BAR_HEIGHT = 32;
 
-/** A stronger veil fades over a longer way, so that its slope stays too gentle to see as an edge. */
-const featherFor = (opacity: number): number => Math.round(40 + 90 * opacity);
+/** From this texture upward, a photo's own detail hides the edge of a veil. */
+const BUSY = 4;
+
+/** A veil fades over a longer way the stronger it is, and the smoother the photo around it. */
+function featherFor(opacity: number, texture: number): number {
+  const smoothness = Math.max(0, 1 - texture / BUSY);
+  return Math.round((32 + 64 * opacity) * (1 + 3 * smoothness));
+}
 
 function runOffEdges({ x, y, width, height }: Box, screen: Size): Box {
   const left = x < EDGE_REACH ? 0 : x;
@@ -99,7 +105,8 @@ export function planInk({ sample, placement, screen, areas, accent }: InkRequest
       fills[name] = withOpacity(greyColor(grey), opacity);
       cardGrounds.push(greyColor(blend(behind, grey, opacity)));
     } else if (opacity > 0) {
-      veils[name] = { box, color: greyColor(grey), opacity, feather: featherFor(opacity) };
+      const { texture } = readBehind(sample, placement, box);
+      veils[name] = { box, color: greyColor(grey), opacity, feather: featherFor(opacity, texture) };
     }
   }
 

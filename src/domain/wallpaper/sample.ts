@@ -82,6 +82,8 @@ export const cellFor = (image: Size, screen: Size): number =>
 export interface Reading {
   /** The spec's average luminance, 0 to 1. */
   average: number;
+  /** The mean step in grey from one cell to the next: near 0 for a clear sky. */
+  texture: number;
   lightest: number;
   darkest: number;
 }
@@ -97,7 +99,7 @@ export function readBehind(sample: Sample, placement: Box, box: Box): Reading {
   const [top, bottom] = span(box.y - placement.y, box.height, placement.height, sample.height);
   const { cell, width, height } = sample;
   const columns = Math.ceil(width / cell);
-  const reading = { average: 0, lightest: 0, darkest: 255 };
+  const reading = { average: 0, texture: 0, lightest: 0, darkest: 255 };
   let area = 0;
   for (let row = top; row <= bottom; row++) {
     for (let column = left; column <= right; column++) {
@@ -105,11 +107,13 @@ export function readBehind(sample: Sample, placement: Box, box: Box): Reading {
       const weight = Math.min(cell, width - column * cell) * Math.min(cell, height - row * cell);
       area += weight;
       reading.average += sample.mean[index]! * weight;
+      const before = sample.mean[index - (column > left ? 1 : 0) - (row > top ? columns : 0)]!;
+      reading.texture += Math.abs(sample.mean[index]! - before) * weight;
       reading.lightest = Math.max(reading.lightest, sample.lightest[index]!);
       reading.darkest = Math.min(reading.darkest, sample.darkest[index]!);
     }
   }
-  return { ...reading, average: reading.average / area / 255 };
+  return { ...reading, average: reading.average / area / 255, texture: reading.texture / area };
 }
 
 export const packSample = (sample: Sample): StoredSample => ({

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppIcon, iconShape } from '../../components/AppIcon';
+import { AppIcon, tileStyle } from '../../components/AppIcon';
 import { Badge, withBadge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { InkCard } from '../../components/wallpaper/InkCard';
@@ -46,7 +46,7 @@ function FolderTile({ entry, size }: { entry: HomeEntry; size: number }): ReactE
   return (
     <InkCard
       area="folders"
-      style={[styles.folder, iconShape(size), { gap: size * 0.06, padding: size * 0.13 }]}
+      style={[styles.folder, tileStyle(size), { gap: size * 0.06, padding: size * 0.13 }]}
     >
       {entry.apps.slice(0, 4).map((app) => (
         <AppIcon key={app.id} uri={app.iconUri} size={Math.floor(size * 0.32)} />

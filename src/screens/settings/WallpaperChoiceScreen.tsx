@@ -20,7 +20,7 @@ import { COLOR_CHOICES, GRADIENT_CHOICES } from '../../theme/wallpapers';
 
 const SHELVES = { Gradients: GRADIENT_CHOICES, Colours: COLOR_CHOICES };
 
-export function WallpaperScreen({
+export function WallpaperChoiceScreen({
   route,
 }: StaticScreenProps<{ target: WallpaperTarget }>): ReactElement {
   const { target } = route.params;
