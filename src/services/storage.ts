@@ -15,6 +15,8 @@ let pending = new Map<string, string | null>();
 /** Where a damaged name is written. Null means nowhere: its spare is damaged too. */
 let detours = new Map<string, string | null>();
 let journalOpen = false;
+/** A change had nowhere to go, so no flush can claim to have saved everything. */
+let hasLostWrite = false;
 let writing: Promise<boolean> = Promise.resolve(true);
 
 function parse<Value>(
@@ -38,6 +40,7 @@ export async function openStorage(): Promise<string[]> {
   pending = new Map(parse(journalSchema, journal));
   journalOpen = journal !== null;
   detours = new Map();
+  hasLostWrite = false;
   keys = new Set(allKeys.filter((key) => key.startsWith(PREFIX) && key !== JOURNAL));
   pending.forEach((text, key) => (text === null ? keys.delete(key) : keys.add(key)));
   return storedNames();
@@ -85,6 +88,7 @@ export async function readValues(
 /** Queues a value for the next `flush`. */
 export function stage(name: string, value: unknown): void {
   const key = detours.has(name) ? detours.get(name) : PREFIX + name;
+  hasLostWrite ||= !key;
   if (!key) return;
   keys.add(key);
   pending.set(key, JSON.stringify(value));
@@ -115,7 +119,7 @@ async function writePending(): Promise<void> {
 /** Writes all that is queued. After a failure it stays queued, and this resolves to false. */
 export function flush(): Promise<boolean> {
   writing = writing.then(writePending).then(
-    () => true,
+    () => !hasLostWrite,
     () => false,
   );
   return writing;
