@@ -24,7 +24,6 @@ export interface Veil {
 }
 
 export interface Ink {
-  tone: Tone;
   text: string;
   /** The hairline on a card's top edge. */
   edge: string;
@@ -124,7 +123,6 @@ export function planInk({ sample, placement, screen, areas, accent }: InkRequest
 
   const onAccent = greyColor(SHADES[tone === 'light' ? 'dark' : 'light'].text);
   return {
-    tone,
     text: greyColor(shades.text),
     edge: withOpacity(greyColor(255), shades.edge),
     outline: withOpacity(greyColor(shades.text), 0.06),

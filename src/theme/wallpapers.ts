@@ -4,6 +4,7 @@ import type { GRADIENT_IDS } from '../domain/schema';
 import { blend } from '../domain/wallpaper/cover';
 import type { Focus } from '../domain/wallpaper/geometry';
 import { samplePixels, type Sample } from '../domain/wallpaper/sample';
+import { greyColor } from './contrast';
 
 /** What is drawn behind Home, with its sample. */
 export interface Backdrop {
@@ -57,7 +58,7 @@ export function photoBackdrop(source: string, sample: Sample, focus: Focus): Bac
   const grey = sample.mean.reduce((sum, cell) => sum + cell, 0) / sample.mean.length;
   return {
     sample,
-    colors: [colord({ r: grey, g: grey, b: grey }).toHex()],
+    colors: [greyColor(grey)],
     photo: { source, focus },
   };
 }
