@@ -1,7 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import { GLYPHS } from '../theme/glyphs';
+import { fonts } from '../theme/typography';
+
+export type IconName = keyof typeof GLYPHS;
 
 interface Props {
   name: IconName;
@@ -9,7 +12,18 @@ interface Props {
   size?: number;
 }
 
-/** Always decoration: the control around it carries the label. */
+/**
+ * Always decoration: the control around it carries the label. The font is built into the app,
+ * since the library's own component draws nothing until it has loaded one.
+ */
 export function Icon({ name, color, size = 20 }: Props): ReactElement {
-  return <Ionicons name={name} color={color} size={size} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={{ color, fontFamily: fonts.icons, fontSize: size }}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
+  );
 }

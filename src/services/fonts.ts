@@ -1,4 +1,2 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
-/** Inter is built into the app, so only the icons have to load. */
-export const loadFonts = (): Promise<void> => Ionicons.loadFont();
+/** Android has the fonts from the start, because app.json builds them into the app. */
+export const loadFonts = (): Promise<unknown> => Promise.resolve();

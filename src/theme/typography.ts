@@ -7,6 +7,7 @@ export const fonts = {
   light: 'Inter_300Light',
   regular: 'Inter_400Regular',
   strong: 'Inter_600SemiBold',
+  icons: 'Ionicons',
 };
 
 const style = (fontFamily: string, size: number, line: number, letterSpacing = 0): TextStyle => ({
