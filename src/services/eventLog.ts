@@ -22,8 +22,13 @@ export async function stageEvent(day: Day, event: LoggedEvent): Promise<void> {
   stage(nameOf(day), events);
 }
 
-export function stageLogPruning(firstKept: Day): void {
+/** The next event reads its day from storage again. */
+export function closeLog(): void {
   open = undefined;
+}
+
+export function stageLogPruning(firstKept: Day): void {
+  if (open && open.day < firstKept) closeLog();
   storedNames()
     .filter((name) => name.startsWith(nameOf('')) && name < nameOf(firstKept))
     .forEach(stageRemoval);

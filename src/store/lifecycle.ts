@@ -7,7 +7,7 @@ import { readAccess, readBadges } from './access';
 import { forgetUninstalled, scanApps } from './apps';
 import { runClock, stopClock } from './clock';
 import { abandonPause, forgetLastLaunch } from './launch';
-import { settle } from './modes';
+import { settle, settleIfDue } from './modes';
 import { loadStored } from './persistence';
 import { usePhone } from './phone';
 import { useStored } from './stored';
@@ -22,27 +22,38 @@ export function returnHome(): void {
   closeEverything();
 }
 
+let isInFront = true;
+/** False once the phone's apps have changed behind another app. A burst of updates costs one scan. */
+let isListingFresh = false;
+
+function rescan(): void {
+  isListingFresh = isInFront;
+  if (!isInFront) return;
+  void scanApps();
+  void readBoundWidgets();
+}
+
 /** Whatever may have changed while the launcher was not in front. */
 function refresh(): void {
+  isInFront = true;
   settle();
   runClock();
   void readAccess();
   void readBadges();
-  void readBoundWidgets();
   void readRecentUsage();
-  const { apps, scanFailed } = usePhone.getState();
-  if (apps === null || scanFailed) void scanApps();
+  if (!isListingFresh || usePhone.getState().scanFailed) rescan();
+  else void readBoundWidgets();
 }
 
 /** Everything that Home's first frame needs, which is what is stored and no more. */
 export async function prepare(): Promise<void> {
-  const [photoSources] = await Promise.all([
+  const [, photoSources] = await Promise.all([
+    loadFonts().catch(() => {}),
     listPhotos().catch(() => new Map<string, string>()),
     loadStored(),
-    loadFonts().catch(() => {}),
   ]);
   usePhone.setState({ photoSources });
-  settle();
+  settleIfDue();
   useUi.setState({ isReady: true });
 }
 
@@ -53,22 +64,26 @@ function startFollowing(): () => void {
   const setReducedMotion = (reducedMotion: boolean): void => usePhone.setState({ reducedMotion });
   void AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion);
   const motion = AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
+  // Asking the phone can wait until Home has been drawn.
+  const firstLook = requestAnimationFrame(() => setTimeout(refresh));
   const stops = [
+    () => cancelAnimationFrame(firstLook),
+    () => device.watchUsage(false),
     () => motion.remove(),
     stopClock,
     device.on('resumed', () => {
       forgetLastLaunch();
       refresh();
     }),
-    device.on('paused', stopClock),
+    device.on('paused', () => {
+      isInFront = false;
+      stopClock();
+    }),
     device.on('clockChanged', runClock),
     device.on('homePressed', returnHome),
     device.on('badgesChanged', readBadges),
     device.on('usageTick', readTodaysUsage),
-    device.on('appsChanged', () => {
-      void scanApps();
-      void readBoundWidgets();
-    }),
+    device.on('appsChanged', rescan),
     device.on('appsUninstalled', (isGone) => {
       forgetUninstalled(isGone);
       void readBoundWidgets();
@@ -81,7 +96,8 @@ function startFollowing(): () => void {
     }),
   ];
   device.watchUsage(hasTimer());
-  refresh();
+  isListingFresh = false;
+  runClock();
   return () => stops.forEach((stop) => stop());
 }
 

@@ -2,7 +2,7 @@ import { firstDayKept } from '../domain/days';
 import { todayOf } from '../domain/time';
 import type { LoggedEvent } from '../domain/types';
 import { newId, present } from '../services/device';
-import { stageEvent, stageLogPruning } from '../services/eventLog';
+import { closeLog, stageEvent, stageLogPruning } from '../services/eventLog';
 import { loadState, stageChanges } from '../services/stateStorage';
 import { flush, isAllWritten } from '../services/storage';
 import { releaseUnused } from './cleanUp';
@@ -25,6 +25,7 @@ export async function save(): Promise<void> {
 export async function loadStored(): Promise<void> {
   stopWatching?.();
   stopWatching = undefined;
+  closeLog();
   const loaded = await loadState(defaultState()).catch(() => undefined);
   const state = loaded?.state ?? defaultState();
   isComplete = loaded?.unreadable.length === 0;
