@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { FlatList, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -6,18 +6,15 @@ import { nameOf } from '../domain/search';
 import type { App } from '../domain/types';
 import { durations } from '../theme/motion';
 import { useTextScale } from '../theme/textScale';
+import { useTheme } from '../theme/ThemeProvider';
 import { space } from '../theme/tokens';
 import { AppIcon } from './AppIcon';
 import { Icon } from './Icon';
 import { Label } from './Label';
 
-interface Look {
+interface Shared {
   text: string;
   pressed: string;
-  accent: string;
-}
-
-interface Shared extends Look {
   onPress: (appId: string) => void;
   onHold?: (appId: string) => void;
 }
@@ -40,7 +37,8 @@ interface RowProps extends Shared {
 }
 
 const AppRow = memo(function AppRow(props: RowProps): ReactElement {
-  const { app, isPicked, lines, height, text, accent, onPress, onHold } = props;
+  const { app, isPicked, lines, height, text, onPress, onHold } = props;
+  const { accent } = useTheme();
   return (
     <Pressable
       testID={`app:${app.id}`}
@@ -73,6 +71,8 @@ export function AppList({ apps, pickedIds, query, empty, testID, ...shared }: Pr
   const lines = scale > 1.3 ? 2 : 1;
   const height = Math.max(56, Math.ceil(22 * scale * lines) + space.sm);
   const screenful = Math.ceil(useSafeAreaFrame().height / height);
+  // A keystroke draws the rows that show, and the rest follow.
+  const isSettled = useDeferredValue(query) === query;
   const list = useRef<FlatList<App>>(null);
   useLayoutEffect(() => {
     if (query !== '') list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -81,7 +81,7 @@ export function AppList({ apps, pickedIds, query, empty, testID, ...shared }: Pr
     <FlatList
       ref={list}
       testID={testID}
-      data={apps}
+      data={isSettled ? apps : apps.slice(0, screenful)}
       keyExtractor={(app) => app.id}
       renderItem={({ item }) => (
         <AppRow

@@ -12,22 +12,22 @@ import { useReducedMotion } from '../theme/ThemeProvider';
 
 interface Props extends ViewProps {
   isVisible?: boolean;
-  /** Shows at once when it mounts, and only ever fades out. */
-  startsVisible?: boolean;
+  /** Its opacity when it mounts. */
+  from?: number;
   /** How far below its place it starts. */
   rise?: number;
 }
 
 export function Fade({
   isVisible = true,
-  startsVisible,
+  from = 0,
   rise = 0,
   style,
   ...props
 }: Props): ReactElement {
   const isReduced = useReducedMotion();
   const distance = isReduced ? 0 : rise;
-  const shown = useSharedValue(startsVisible ? 1 : 0);
+  const shown = useSharedValue(from);
   useEffect(() => {
     const duration = isReduced ? durations.reduced : isVisible ? durations.enter : durations.leave;
     shown.set(withTiming(isVisible ? 1 : 0, { duration, easing: Easing.out(Easing.quad) }));

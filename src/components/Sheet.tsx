@@ -1,4 +1,13 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Easing, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modalize } from 'react-native-modalize';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,8 +26,20 @@ interface Props {
   children: ReactNode;
 }
 
-/** The only user of react-native-modalize. */
-export function Sheet({ isOpen, onClose, onGone, children }: Props): ReactElement {
+interface PanelProps extends Omit<Props, 'isOpen'> {
+  ref: Ref<Modalize>;
+  /** It starts to slide away, whether the owner dragged it or it was told to. */
+  onLeave: () => void;
+}
+
+/** Does not render as it closes, which leaves that frame to whatever the sheet has changed. */
+const Panel = memo(function Panel({
+  ref,
+  onClose,
+  onLeave,
+  onGone,
+  children,
+}: PanelProps): ReactElement {
   const theme = useTheme();
   const isReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
@@ -26,6 +47,54 @@ export function Sheet({ isOpen, onClose, onGone, children }: Props): ReactElemen
   const outsideFrame = useWindowDimensions().height - frame.height;
   const maxHeight = frame.height - insets.top - space.xxl;
   const [overflows, setOverflows] = useState(false);
+  const timing = (duration: number): { duration: number; easing: (t: number) => number } => ({
+    duration: isReduced ? durations.reduced : duration,
+    easing: Easing.out(Easing.ease),
+  });
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.passThrough]}>
+      <Modalize
+        ref={ref}
+        adjustToContentHeight
+        withOverlay={false}
+        // Content that overflows takes the drag for its scrolling.
+        panGestureEnabled={!overflows}
+        handlePosition="inside"
+        modalTopOffset={outsideFrame + insets.top + space.lg}
+        modalStyle={[styles.sheet, { backgroundColor: theme.page, borderColor: theme.separator }]}
+        handleStyle={{ backgroundColor: theme.separator }}
+        openAnimationConfig={{
+          timing: timing(durations.enter),
+          ...(!isReduced && { spring: springs.sheet }),
+        }}
+        closeAnimationConfig={{ timing: timing(durations.leave) }}
+        onClose={onLeave}
+        onClosed={onGone}
+        onBackButtonPress={() => {
+          onClose();
+          return true;
+        }}
+      >
+        <ScrollView
+          scrollEnabled={overflows}
+          nestedScrollEnabled
+          onContentSizeChange={(_, height) => setOverflows(height > maxHeight)}
+          style={{ maxHeight }}
+        >
+          <View role="dialog" style={[styles.content, { paddingBottom: insets.bottom + space.md }]}>
+            {children}
+          </View>
+        </ScrollView>
+      </Modalize>
+    </View>
+  );
+});
+
+/** The only user of react-native-modalize. */
+export function Sheet({ isOpen, ...panel }: Props): ReactElement {
+  const { onClose } = panel;
+  const { scrim } = useTheme();
   const modal = useRef<Modalize>(null);
   const openedAt = useRef(0);
   const isLeaving = useRef(false);
@@ -35,18 +104,19 @@ export function Sheet({ isOpen, onClose, onGone, children }: Props): ReactElemen
       openedAt.current = performance.now();
       modal.current?.open();
     } else if (!isLeaving.current) {
+      isLeaving.current = true;
       modal.current?.close();
     }
   }, [isOpen]);
-
-  const timing = (duration: number): { duration: number; easing: (t: number) => number } => ({
-    duration: isReduced ? durations.reduced : duration,
-    easing: Easing.out(Easing.ease),
-  });
+  const onLeave = useCallback(() => {
+    if (isLeaving.current) return;
+    isLeaving.current = true;
+    onClose();
+  }, [onClose]);
 
   return (
     <View style={[StyleSheet.absoluteFill, !isOpen && styles.leaving]} aria-hidden={!isOpen}>
-      <Fade isVisible={isOpen} style={[styles.scrim, { backgroundColor: theme.scrim }]}>
+      <Fade isVisible={isOpen} style={[styles.scrim, { backgroundColor: scrim }]}>
         <Pressable
           role="button"
           aria-label="Dismiss"
@@ -55,47 +125,7 @@ export function Sheet({ isOpen, onClose, onGone, children }: Props): ReactElemen
           onPress={() => performance.now() - openedAt.current > durations.enter && onClose()}
         />
       </Fade>
-      <View style={[StyleSheet.absoluteFill, styles.passThrough]}>
-        <Modalize
-          ref={modal}
-          adjustToContentHeight
-          withOverlay={false}
-          // Content that overflows takes the drag for its scrolling.
-          panGestureEnabled={!overflows}
-          handlePosition="inside"
-          modalTopOffset={outsideFrame + insets.top + space.lg}
-          modalStyle={[styles.sheet, { backgroundColor: theme.page, borderColor: theme.separator }]}
-          handleStyle={{ backgroundColor: theme.separator }}
-          openAnimationConfig={{
-            timing: timing(durations.enter),
-            ...(!isReduced && { spring: springs.sheet }),
-          }}
-          closeAnimationConfig={{ timing: timing(durations.leave) }}
-          onClose={() => {
-            isLeaving.current = true;
-            if (isOpen) onClose();
-          }}
-          onClosed={onGone}
-          onBackButtonPress={() => {
-            onClose();
-            return true;
-          }}
-        >
-          <ScrollView
-            scrollEnabled={overflows}
-            nestedScrollEnabled
-            onContentSizeChange={(_, height) => setOverflows(height > maxHeight)}
-            style={{ maxHeight }}
-          >
-            <View
-              role="dialog"
-              style={[styles.content, { paddingBottom: insets.bottom + space.md }]}
-            >
-              {children}
-            </View>
-          </ScrollView>
-        </Modalize>
-      </View>
+      <Panel ref={modal} onLeave={onLeave} {...panel} />
     </View>
   );
 }

@@ -33,7 +33,6 @@ export function AppChooser({ pickedIds, onPress }: Props): ReactElement {
         pickedIds={pickedIds}
         text={theme.text}
         pressed={theme.pressed}
-        accent={theme.accent}
         onPress={onPress}
         empty={<NoApps query={query} hasListing={apps !== null} color={theme.secondary} />}
       />

@@ -14,9 +14,8 @@ export interface Area {
   boxes: Box[];
 }
 
-export interface Veil {
-  /** At full strength here, fading outside. */
-  box: Box;
+/** At full strength inside its box, and fading outside. */
+export interface Veil extends Box {
   color: string;
   opacity: number;
   /** The width of the fade. */
@@ -45,14 +44,21 @@ export interface Ink {
   navigationBar: Tone;
 }
 
-export interface InkRequest {
+/** A wallpaper as it lies on the screen. Nothing here changes with the layout. */
+export interface Ground {
   sample: Sample;
   /** Where the sampled image lies on the screen. */
   placement: Box;
   screen: Size;
-  areas: Record<string, Area>;
-  accent: string;
+  tone: Tone;
 }
+
+export const groundOf = (sample: Sample, placement: Box, screen: Size): Ground => ({
+  sample,
+  placement,
+  screen,
+  tone: toneOver(readBehind(sample, placement, wholeOf(screen)).average),
+});
 
 /** Greys, by the colour of the text. A dark card is not black, so that it shows on black. */
 const SHADES = {
@@ -84,8 +90,8 @@ function runOffEdges({ x, y, width, height }: Box, screen: Size): Box {
 }
 
 /** Decides every colour that sits on a wallpaper. */
-export function planInk({ sample, placement, screen, areas, accent }: InkRequest): Ink {
-  const tone = toneOver(readBehind(sample, placement, wholeOf(screen)).average);
+export function planInk(ground: Ground, areas: Record<string, Area>, accent: string): Ink {
+  const { sample, placement, screen, tone } = ground;
   const shades = SHADES[tone];
   const fills: Ink['fills'] = {};
   const veils: Ink['veils'] = {};
@@ -105,7 +111,12 @@ export function planInk({ sample, placement, screen, areas, accent }: InkRequest
       cardGrounds.push(greyColor(blend(behind, grey, opacity)));
     } else if (opacity > 0) {
       const { texture } = readBehind(sample, placement, box);
-      veils[name] = { box, color: greyColor(grey), opacity, feather: featherFor(opacity, texture) };
+      veils[name] = {
+        ...box,
+        color: greyColor(grey),
+        opacity,
+        feather: featherFor(opacity, texture),
+      };
     }
   }
 

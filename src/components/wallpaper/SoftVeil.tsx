@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { grow } from '../../domain/wallpaper/geometry';
@@ -24,7 +24,12 @@ const fadeStops = (color: string, opacity: number): string =>
   }).join(', ');
 
 /** Nine tiles: a plain middle, which does all the work, and eight gradients that hide its edge. */
-export function SoftVeil({ box, color, opacity, feather }: Veil): ReactElement {
+export const SoftVeil = memo(function SoftVeil({
+  color,
+  opacity,
+  feather,
+  ...box
+}: Veil): ReactElement {
   const stops = fadeStops(color, opacity);
   const { x: left, y: top, width, height } = grow(box, feather);
 
@@ -58,7 +63,7 @@ export function SoftVeil({ box, color, opacity, feather }: Veil): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   veil: { position: 'absolute' },

@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { coverBox, wholeOf } from '../../domain/wallpaper/geometry';
 import { verticalFill } from '../../theme/gradientStyle';
-import { planInk } from '../../theme/ink';
+import { groundOf, planInk } from '../../theme/ink';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { Backdrop } from '../../theme/wallpapers';
 import { SystemBars } from '../SystemBars';
@@ -30,15 +30,12 @@ export function WallpaperSurface(props: Props): ReactElement {
   const root = useRef<View>(null);
   const [areas, surveyor] = useAreas(root);
 
-  const placement = useMemo(
-    () => (photo ? coverBox(sample, screen, photo.focus) : wholeOf(screen)),
+  const ground = useMemo(
+    () => groundOf(sample, photo ? coverBox(sample, screen, photo.focus) : wholeOf(screen), screen),
     [sample, photo, screen],
   );
-  const ink = useMemo(
-    () => planInk({ sample, placement, screen, areas, accent }),
-    [sample, placement, screen, areas, accent],
-  );
-  const { x: left, y: top, width, height } = placement;
+  const ink = useMemo(() => planInk(ground, areas, accent), [ground, areas, accent]);
+  const { x: left, y: top, width, height } = ground.placement;
 
   return (
     <View

@@ -97,23 +97,24 @@ export function readBehind(sample: Sample, placement: Box, box: Box): Reading {
   };
   const [left, right] = span(box.x - placement.x, box.width, placement.width, sample.width);
   const [top, bottom] = span(box.y - placement.y, box.height, placement.height, sample.height);
-  const { cell, width, height } = sample;
+  const { cell, width, height, mean, lightest, darkest } = sample;
   const columns = Math.ceil(width / cell);
-  const reading = { average: 0, texture: 0, lightest: 0, darkest: 255 };
-  let area = 0;
+  let [area, sum, steps, most, least] = [0, 0, 0, 0, 255];
+  // Hermes interprets this loop, so it makes no calls.
   for (let row = top; row <= bottom; row++) {
-    for (let column = left; column <= right; column++) {
-      const index = row * columns + column;
-      const weight = Math.min(cell, width - column * cell) * Math.min(cell, height - row * cell);
+    const rowHeight = Math.min(cell, height - row * cell);
+    const above = row > top ? columns : 0;
+    for (let column = left, index = row * columns + left; column <= right; column++, index++) {
+      const weight = rowHeight * (column < columns - 1 ? cell : width - column * cell);
+      const step = mean[index]! - mean[index - (column > left ? 1 : 0) - above]!;
       area += weight;
-      reading.average += sample.mean[index]! * weight;
-      const before = sample.mean[index - (column > left ? 1 : 0) - (row > top ? columns : 0)]!;
-      reading.texture += Math.abs(sample.mean[index]! - before) * weight;
-      reading.lightest = Math.max(reading.lightest, sample.lightest[index]!);
-      reading.darkest = Math.min(reading.darkest, sample.darkest[index]!);
+      sum += mean[index]! * weight;
+      steps += (step < 0 ? -step : step) * weight;
+      if (lightest[index]! > most) most = lightest[index]!;
+      if (darkest[index]! < least) least = darkest[index]!;
     }
   }
-  return { ...reading, average: reading.average / area / 255, texture: reading.texture / area };
+  return { average: sum / area / 255, texture: steps / area, lightest: most, darkest: least };
 }
 
 export const packSample = (sample: Sample): StoredSample => ({

@@ -5,7 +5,7 @@ import { Fade } from '../../components/Fade';
 import type { HomeModel } from '../../hooks/useHomeModel';
 import { durations } from '../../theme/motion';
 import type { Backdrop } from '../../theme/wallpapers';
-import { RunActionContext, type HomeAction } from './controls';
+import { IsLiveContext } from './controls';
 import { HomeScene } from './HomeScene';
 
 /** The longest that the old Home waits for the new one's photo. */
@@ -18,52 +18,56 @@ interface Look {
 
 interface Props extends Look {
   ownsBars: boolean;
-  onAction: (action: HomeAction) => void;
   onOverflow: (overflows: boolean) => void;
 }
 
+interface Layer extends Look {
+  key: number;
+  /** It has changed mode on the same wallpaper. */
+  fadesIn: boolean;
+}
+
 interface Layers {
-  live: Look & { key: number };
-  leaving?: Look & { key: number };
+  live: Layer;
+  leaving?: Layer;
   isLiveDrawn: boolean;
 }
 
+function showing(layers: Layers, { model, backdrop }: Look): Layers {
+  const { live } = layers;
+  const isSwitch = model.modeId !== live.model.modeId;
+  if (!isSwitch || backdrop === live.backdrop) {
+    return { ...layers, live: { ...live, model, backdrop, fadesIn: live.fadesIn || isSwitch } };
+  }
+  return {
+    live: { model, backdrop, key: live.key + 1, fadesIn: false },
+    leaving: live,
+    isLiveDrawn: !backdrop.photo,
+  };
+}
+
 /**
- * On a mode switch the old Home stays whole on top, wallpaper and text together, and fades once the
- * new one is drawn beneath it.
+ * When a mode switch changes the wallpaper, the old Home stays whole on top, wallpaper and text
+ * together, and fades once the new one is drawn beneath it. Otherwise only the apps fade.
  */
-export function CrossFade({
-  model,
-  backdrop,
-  ownsBars,
-  onAction,
-  onOverflow,
-}: Props): ReactElement {
-  const [{ live, leaving, isLiveDrawn }, setLayers] = useState<Layers>({
-    live: { model, backdrop, key: 0 },
+export function CrossFade({ model, backdrop, ...scene }: Props): ReactElement {
+  const [layers, setLayers] = useState<Layers>({
+    live: { model, backdrop, key: 0, fadesIn: false },
     isLiveDrawn: true,
   });
-  if (model.modeId !== live.model.modeId) {
-    setLayers({
-      live: { model, backdrop, key: live.key + 1 },
-      leaving: live,
-      isLiveDrawn: !backdrop.photo,
-    });
-  } else if (model !== live.model || backdrop !== live.backdrop) {
-    setLayers({ live: { model, backdrop, key: live.key }, leaving, isLiveDrawn });
+  const { live, leaving, isLiveDrawn } = layers;
+  if (model !== live.model || backdrop !== live.backdrop) {
+    setLayers(showing(layers, { model, backdrop }));
   }
 
   const onPhotoShown = useCallback(
-    () => setLayers((layers) => ({ ...layers, isLiveDrawn: true })),
+    () => setLayers((now) => (now.isLiveDrawn ? now : { ...now, isLiveDrawn: true })),
     [],
   );
   useEffect(() => {
     if (!leaving) return undefined;
     const timer = isLiveDrawn
-      ? setTimeout(
-          () => setLayers((layers) => ({ ...layers, leaving: undefined })),
-          durations.leave,
-        )
+      ? setTimeout(() => setLayers((now) => ({ ...now, leaving: undefined })), durations.leave)
       : setTimeout(onPhotoShown, PHOTO_WAIT_MS);
     return () => clearTimeout(timer);
   }, [leaving, isLiveDrawn, onPhotoShown]);
@@ -76,20 +80,15 @@ export function CrossFade({
           <Fade
             key={key}
             testID={isLive ? undefined : 'home-leaving'}
-            startsVisible
+            from={1}
             isVisible={isLive || !isLiveDrawn}
             aria-hidden={!isLive}
             needsOffscreenAlphaCompositing={!isLive}
             style={[StyleSheet.absoluteFill, !isLive && styles.leaving]}
           >
-            <RunActionContext value={isLive ? onAction : null}>
-              <HomeScene
-                {...look}
-                ownsBars={ownsBars}
-                onPhotoShown={onPhotoShown}
-                onOverflow={onOverflow}
-              />
-            </RunActionContext>
+            <IsLiveContext value={isLive}>
+              <HomeScene {...look} {...scene} onPhotoShown={onPhotoShown} />
+            </IsLiveContext>
           </Fade>
         );
       })}

@@ -5,15 +5,37 @@ import { IconButton } from '../../components/IconButton';
 import { Label } from '../../components/Label';
 import { Touchable } from '../../components/Touchable';
 import { InkCard } from '../../components/wallpaper/InkCard';
-import { useInk } from '../../components/wallpaper/inkContext';
+import { useInk, useTextColor } from '../../components/wallpaper/inkContext';
 import { MODE_NAMES } from '../../domain/modes';
 import type { ModeId } from '../../domain/types';
 import { radius, space, TOUCH_TARGET } from '../../theme/tokens';
 import { useLiveId, useRunAction } from './controls';
 
-/** The mode chip, and a way to each place that the gestures lead, whatever they are set to. */
+const SHORTCUTS = [
+  { action: 'drawer', label: 'All apps', icon: 'search-outline' },
+  { action: 'reflection', label: 'Reflection', icon: 'pulse-outline' },
+  { action: 'settings', label: 'Launcher settings', icon: 'options-outline' },
+] as const;
+
+/** A way to each place that the gestures lead, whatever they are set to. */
+const Shortcuts = memo(function Shortcuts(): ReactElement {
+  const color = useTextColor();
+  const run = useRunAction();
+  return (
+    <InkCard area="dock" style={styles.pill}>
+      {SHORTCUTS.map(({ action, ...button }) => (
+        <IconButton key={action} {...button} color={color} onPress={() => run(action)} />
+      ))}
+    </InkCard>
+  );
+});
+
+function AccentDot(): ReactElement {
+  return <View style={[styles.dot, { backgroundColor: useInk().accentOnCard }]} />;
+}
+
 export const Dock = memo(function Dock({ modeId }: { modeId: ModeId }): ReactElement {
-  const { text, accentOnCard } = useInk();
+  const color = useTextColor();
   const run = useRunAction();
   const name = MODE_NAMES[modeId];
   return (
@@ -24,32 +46,13 @@ export const Dock = memo(function Dock({ modeId }: { modeId: ModeId }): ReactEle
         onPress={() => run('modes')}
       >
         <InkCard area="dock" style={[styles.pill, styles.chip]}>
-          <View style={[styles.dot, { backgroundColor: accentOnCard }]} />
-          <Label variant="subheadStrong" color={text}>
+          <AccentDot />
+          <Label variant="subheadStrong" color={color}>
             {name}
           </Label>
         </InkCard>
       </Touchable>
-      <InkCard area="dock" style={styles.pill}>
-        <IconButton
-          label="All apps"
-          icon="search-outline"
-          color={text}
-          onPress={() => run('drawer')}
-        />
-        <IconButton
-          label="Reflection"
-          icon="pulse-outline"
-          color={text}
-          onPress={() => run('reflection')}
-        />
-        <IconButton
-          label="Launcher settings"
-          icon="options-outline"
-          color={text}
-          onPress={() => run('settings')}
-        />
-      </InkCard>
+      <Shortcuts />
     </View>
   );
 });

@@ -10,11 +10,12 @@ import { InkCard } from '../../components/wallpaper/InkCard';
 import { useInk } from '../../components/wallpaper/inkContext';
 import { WallpaperSurface } from '../../components/wallpaper/WallpaperSurface';
 import { searchApps } from '../../domain/search';
+import { useBackdrop } from '../../hooks/useBackdrop';
 import { useDrawerApps } from '../../hooks/useDrawerApps';
 import { openApp, openAppMenu } from '../../store/launch';
+import { useStored } from '../../store/stored';
 import { closeDrawer } from '../../store/ui';
 import { radius, space } from '../../theme/tokens';
-import type { Backdrop } from '../../theme/wallpapers';
 import { NoApps } from '../NoApps';
 
 function DrawerContent({ isInFront }: { isInFront: boolean }): ReactElement {
@@ -54,7 +55,6 @@ function DrawerContent({ isInFront }: { isInFront: boolean }): ReactElement {
           query={query}
           text={ink.text}
           pressed={ink.pressed}
-          accent={ink.accentOnCard}
           onPress={openApp}
           onHold={openAppMenu}
           empty={<NoApps query={query} hasListing={apps !== null} color={ink.text} />}
@@ -64,13 +64,8 @@ function DrawerContent({ isInFront }: { isInFront: boolean }): ReactElement {
   );
 }
 
-export function Drawer({
-  backdrop,
-  isInFront,
-}: {
-  backdrop: Backdrop;
-  isInFront: boolean;
-}): ReactElement {
+export function Drawer({ isInFront }: { isInFront: boolean }): ReactElement {
+  const backdrop = useBackdrop(useStored((state) => state.active.modeId));
   return (
     <Fade
       testID="drawer"

@@ -55,22 +55,50 @@ function FolderTile({ entry, size }: { entry: HomeEntry; size: number }): ReactE
   );
 }
 
-export const HomeItem = memo(function HomeItem({ entry, cell }: Props): ReactElement {
-  const { id, name, isFolder, apps } = entry;
-  const count = useBadgeCount(apps.map((app) => app.id));
-  const isEmpty = apps.length === 0;
-  const showFolder = (): void => openSheet({ kind: 'folder', folderId: id });
-  const hint = isEmpty && (
+const Face = memo(function Face({ entry, cell, count }: Props & { count: number }): ReactElement {
+  const { name, isFolder, apps } = entry;
+  const hint = apps.length === 0 && (
     <InkText area="items" variant="footnote">
       Empty
     </InkText>
   );
+  return cell ? (
+    <>
+      <View style={styles.icon}>
+        {isFolder ? (
+          <FolderTile entry={entry} size={cell.iconSize} />
+        ) : (
+          <AppIcon uri={apps[0]?.iconUri ?? null} size={cell.iconSize} />
+        )}
+        {count > 0 && <ItemBadge count={count} style={styles.corner} />}
+      </View>
+      <InkText area="items" variant="footnote" numberOfLines={2} style={styles.caption}>
+        {name}
+      </InkText>
+      {hint}
+    </>
+  ) : (
+    <>
+      <InkText area="items" variant="homeLabel" numberOfLines={3} style={styles.name}>
+        {name}
+      </InkText>
+      {isFolder && <FolderMark />}
+      {hint}
+      {count > 0 && <ItemBadge count={count} />}
+    </>
+  );
+});
 
+export const HomeItem = memo(function HomeItem({ entry, cell }: Props): ReactElement {
+  const { id, name, isFolder, apps } = entry;
+  const count = useBadgeCount(apps.map((app) => app.id));
+  const spoken = isFolder ? `${name}, ${apps.length === 0 ? 'empty ' : ''}folder` : name;
+  const showFolder = (): void => openSheet({ kind: 'folder', folderId: id });
   return (
     <Pressable
       testID={useLiveId(`${isFolder ? 'folder' : 'app'}:${id}`)}
       role="button"
-      aria-label={withBadge(isFolder ? `${name}, ${isEmpty ? 'empty ' : ''}folder` : name, count)}
+      aria-label={withBadge(spoken, count)}
       delayLongPress={durations.hold}
       onPress={isFolder ? showFolder : () => openApp(id)}
       onLongPress={isFolder ? showFolder : () => openAppMenu(id)}
@@ -79,31 +107,7 @@ export const HomeItem = memo(function HomeItem({ entry, cell }: Props): ReactEle
         pressed && styles.pressed,
       ]}
     >
-      {cell ? (
-        <>
-          <View style={styles.icon}>
-            {isFolder ? (
-              <FolderTile entry={entry} size={cell.iconSize} />
-            ) : (
-              <AppIcon uri={apps[0]?.iconUri ?? null} size={cell.iconSize} />
-            )}
-            {count > 0 && <ItemBadge count={count} style={styles.corner} />}
-          </View>
-          <InkText area="items" variant="footnote" numberOfLines={2} style={styles.caption}>
-            {name}
-          </InkText>
-          {hint}
-        </>
-      ) : (
-        <>
-          <InkText area="items" variant="homeLabel" numberOfLines={3} style={styles.name}>
-            {name}
-          </InkText>
-          {isFolder && <FolderMark />}
-          {hint}
-          {count > 0 && <ItemBadge count={count} />}
-        </>
-      )}
+      <Face entry={entry} cell={cell} count={count} />
     </Pressable>
   );
 });

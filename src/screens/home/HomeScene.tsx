@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Fade } from '../../components/Fade';
 import { InkScroll } from '../../components/wallpaper/InkScroll';
 import { WallpaperSurface } from '../../components/wallpaper/WallpaperSurface';
 import type { HomeModel } from '../../hooks/useHomeModel';
@@ -15,10 +16,15 @@ import { HomeItems } from './HomeItems';
 import { Prompts } from './Prompts';
 import { WidgetSlot } from './WidgetSlot';
 
+/** Not zero, so that the first frame of a switch already shows the new mode. */
+const ARRIVING_OPACITY = 0.3;
+
 interface Props {
   model: HomeModel;
   backdrop: Backdrop;
   ownsBars: boolean;
+  /** Each mode's cards and apps fade in as they arrive. */
+  fadesIn?: boolean;
   onPhotoShown?: () => void;
   onOverflow?: (overflows: boolean) => void;
 }
@@ -26,6 +32,7 @@ interface Props {
 /** One mode's Home on one wallpaper. */
 export const HomeScene = memo(function HomeScene({
   model,
+  fadesIn,
   onOverflow,
   ...surface
 }: Props): ReactElement {
@@ -39,20 +46,26 @@ export const HomeScene = memo(function HomeScene({
   return (
     <WallpaperSurface testID={useLiveId('home')} onPhotoBroken={reportBrokenPhoto} {...surface}>
       <View style={[styles.scene, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <InkScroll onOverflow={onOverflow} contentStyle={{ paddingHorizontal: margin, paddingTop }}>
+        <InkScroll
+          scrollKey={model.modeId}
+          onOverflow={onOverflow}
+          contentStyle={{ paddingHorizontal: margin, paddingTop }}
+        >
           <Clock isCentred={model.style === 'icons'} />
-          <View
-            style={[
-              styles.cards,
-              { marginHorizontal: Math.min(0, 20 - margin), marginVertical: air },
-            ]}
-          >
-            <Prompts model={model} />
-            {model.widgets.map((widget) => (
-              <WidgetSlot key={widget.id} widget={widget} />
-            ))}
-          </View>
-          <HomeItems entries={model.entries} style={model.style} />
+          <Fade key={model.modeId} from={fadesIn ? ARRIVING_OPACITY : 1}>
+            <View
+              style={[
+                styles.cards,
+                { marginHorizontal: Math.min(0, 20 - margin), marginVertical: air },
+              ]}
+            >
+              <Prompts model={model} />
+              {model.widgets.map((widget) => (
+                <WidgetSlot key={widget.id} widget={widget} />
+              ))}
+            </View>
+            <HomeItems entries={model.entries} style={model.style} />
+          </Fade>
         </InkScroll>
         <Dock modeId={model.modeId} />
       </View>

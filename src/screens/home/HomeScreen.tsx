@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -10,25 +10,30 @@ import { useHomeModel } from '../../hooks/useHomeModel';
 import { lockPhone } from '../../store/access';
 import { useStored } from '../../store/stored';
 import { openDrawer, openSheet, useUi } from '../../store/ui';
-import type { HomeAction } from './controls';
+import { RunActionContext, type HomeAction } from './controls';
 import { CrossFade } from './CrossFade';
 import { Drawer } from './Drawer';
+
+/** Reads the mode below the gesture detector, which attaches its handlers again on each render. */
+function ActiveHome(
+  props: Omit<ComponentProps<typeof CrossFade>, 'model' | 'backdrop'>,
+): ReactElement {
+  const modeId = useStored((state) => state.active.modeId);
+  const home = useHomeModel(modeId);
+  // Behind Backup and restore, which makes the same offer, Home does not repeat it.
+  const isUndoElsewhere = home.canUndoRestore && !props.ownsBars;
+  const model = useMemo(
+    () => (isUndoElsewhere ? { ...home, canUndoRestore: false } : home),
+    [home, isUndoElsewhere],
+  );
+  return <CrossFade model={model} backdrop={useBackdrop(modeId)} {...props} />;
+}
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isDrawerOpen = useUi((ui) => ui.isDrawerOpen);
-  const modeId = useStored((state) => state.active.modeId);
-  const home = useHomeModel(modeId);
-  const backdrop = useBackdrop(modeId);
   const [overflows, setOverflows] = useState(false);
-
-  // Behind Backup and restore, which makes the same offer, Home does not repeat it.
-  const isUndoElsewhere = home.canUndoRestore && !isFocused;
-  const model = useMemo(
-    () => (isUndoElsewhere ? { ...home, canUndoRestore: false } : home),
-    [home, isUndoElsewhere],
-  );
 
   const run = useCallback(
     (action: HomeAction): void => {
@@ -57,16 +62,12 @@ export function HomeScreen(): ReactElement {
     <View style={styles.fill}>
       <GestureDetector gesture={gesture}>
         <View style={styles.fill} collapsable={false} aria-hidden={isDrawerOpen} {...watchTouches}>
-          <CrossFade
-            model={model}
-            backdrop={backdrop}
-            ownsBars={isFocused}
-            onAction={run}
-            onOverflow={setOverflows}
-          />
+          <RunActionContext value={run}>
+            <ActiveHome ownsBars={isFocused} onOverflow={setOverflows} />
+          </RunActionContext>
         </View>
       </GestureDetector>
-      {isDrawerOpen && <Drawer key={modeId} backdrop={backdrop} isInFront={isFocused} />}
+      {isDrawerOpen && <Drawer isInFront={isFocused} />}
     </View>
   );
 }

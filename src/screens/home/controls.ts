@@ -4,12 +4,13 @@ import type { GestureAction } from '../../domain/types';
 
 export type HomeAction = GestureAction | 'addApps';
 
-/** Null in a Home that is only a picture: a preview, or one that is fading out. */
-export const RunActionContext = createContext<((action: HomeAction) => void) | null>(null);
+export const RunActionContext = createContext<(action: HomeAction) => void>(() => {});
 
-export const useRunAction = (): ((action: HomeAction) => void) =>
-  use(RunActionContext) ?? (() => {});
+export const useRunAction = (): ((action: HomeAction) => void) => use(RunActionContext);
+
+/** False in a Home that is only a picture: a preview, or one that is fading out. */
+export const IsLiveContext = createContext(false);
 
 /** A picture of Home has no test ids, so each id names one element. */
 export const useLiveId = (testID: string): string | undefined =>
-  use(RunActionContext) ? testID : undefined;
+  use(IsLiveContext) ? testID : undefined;

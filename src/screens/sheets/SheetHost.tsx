@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { Sheet } from '../../components/Sheet';
 import { closeSheet, useUi, type SheetRequest } from '../../store/ui';
@@ -46,13 +46,17 @@ export function SheetHost(): ReactElement | null {
     });
   }
 
-  const forget = (): void =>
-    setShown((now) =>
-      now.opening === shown.opening && !now.request ? { ...now, content: null } : now,
-    );
+  const { opening } = shown;
+  const forget = useCallback(
+    () =>
+      setShown((now) =>
+        now.opening === opening && !now.request ? { ...now, content: null } : now,
+      ),
+    [opening],
+  );
   return (
     shown.content && (
-      <Sheet key={shown.opening} isOpen={request !== null} onClose={closeSheet} onGone={forget}>
+      <Sheet key={opening} isOpen={request !== null} onClose={closeSheet} onGone={forget}>
         {shown.content}
       </Sheet>
     )
