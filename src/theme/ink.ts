@@ -72,14 +72,12 @@ const TEXT_MARGIN = 2;
 const EDGE_REACH = 32;
 const BAR_HEIGHT = 32;
 
-/** From this texture upward, a photo's own detail hides the edge of a veil. */
-const BUSY = 4;
+/** How far round a veil the photo is looked at, for detail that would hide its edge. */
+const SURROUNDINGS = 48;
 
 /** A veil fades over a longer way the stronger it is, and the smoother the photo around it. */
-function featherFor(opacity: number, texture: number): number {
-  const smoothness = Math.max(0, 1 - texture / BUSY);
-  return Math.round((32 + 64 * opacity) * (1 + 3 * smoothness));
-}
+const featherFor = (opacity: number, smoothness: number): number =>
+  Math.round(32 + 130 * Math.sqrt(opacity) * smoothness + 16 * opacity);
 
 function runOffEdges({ x, y, width, height }: Box, screen: Size): Box {
   const left = x < EDGE_REACH ? 0 : x;
@@ -110,12 +108,12 @@ export function planInk(ground: Ground, areas: Record<string, Area>, accent: str
       fills[name] = withOpacity(greyColor(grey), opacity);
       cardGrounds.push(greyColor(blend(behind, grey, opacity)));
     } else if (opacity > 0) {
-      const { texture } = readBehind(sample, placement, box);
+      const { smoothness } = readBehind(sample, placement, grow(box, SURROUNDINGS));
       veils[name] = {
         ...box,
         color: greyColor(grey),
         opacity,
-        feather: featherFor(opacity, texture),
+        feather: featherFor(opacity, smoothness),
       };
     }
   }

@@ -7,6 +7,9 @@ const CELL_DP = 8;
 /** From this relative luminance upward, dark text reads with no help. */
 const BRIGHT_ENOUGH = 0.21;
 
+/** The largest step in grey from one cell to the next that is not seen as detail. */
+const EVEN_STEP = 6;
+
 /** A grid over an image. Each cell holds three greys, 0 to 255. */
 export interface Sample extends Size {
   /** The side of a cell, in the units of `width` and `height`. */
@@ -82,8 +85,8 @@ export const cellFor = (image: Size, screen: Size): number =>
 export interface Reading {
   /** The spec's average luminance, 0 to 1. */
   average: number;
-  /** The mean step in grey from one cell to the next: near 0 for a clear sky. */
-  texture: number;
+  /** The share of it that is as even as a clear sky, 0 to 1. */
+  smoothness: number;
   lightest: number;
   darkest: number;
 }
@@ -99,7 +102,7 @@ export function readBehind(sample: Sample, placement: Box, box: Box): Reading {
   const [top, bottom] = span(box.y - placement.y, box.height, placement.height, sample.height);
   const { cell, width, height, mean, lightest, darkest } = sample;
   const columns = Math.ceil(width / cell);
-  let [area, sum, steps, most, least] = [0, 0, 0, 0, 255];
+  let [area, sum, even, most, least] = [0, 0, 0, 0, 255];
   // Hermes interprets this loop, so it makes no calls.
   for (let row = top; row <= bottom; row++) {
     const rowHeight = Math.min(cell, height - row * cell);
@@ -109,12 +112,12 @@ export function readBehind(sample: Sample, placement: Box, box: Box): Reading {
       const step = mean[index]! - mean[index - (column > left ? 1 : 0) - above]!;
       area += weight;
       sum += mean[index]! * weight;
-      steps += (step < 0 ? -step : step) * weight;
+      if (step <= EVEN_STEP && step >= -EVEN_STEP) even += weight;
       if (lightest[index]! > most) most = lightest[index]!;
       if (darkest[index]! < least) least = darkest[index]!;
     }
   }
-  return { average: sum / area / 255, texture: steps / area, lightest: most, darkest: least };
+  return { average: sum / area / 255, smoothness: even / area, lightest: most, darkest: least };
 }
 
 export const packSample = (sample: Sample): StoredSample => ({
