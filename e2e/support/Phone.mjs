@@ -106,7 +106,7 @@ export class Phone {
 
   async settings(row) {
     await this.button('Launcher settings').tap();
-    if (row) await this.button(row).tap();
+    if (row) await this.button(new RegExp(`^${row}`)).tap();
   }
 
   async drawer() {
