@@ -2,10 +2,18 @@ import { Image } from 'expo-image';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DIALER_ID, SYSTEM_SETTINGS_ID } from '../../modules/device-apps/src/appIds';
+import type { App } from '../domain/types';
 import { useTheme } from '../theme/ThemeProvider';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 const CORNER_SHARE = 0.24;
+
+/** What an empty Detox offers is not an installed app, and has no icon of its own. */
+const OWN_GLYPHS = new Map<string, IconName>([
+  [DIALER_ID, 'call-outline'],
+  [SYSTEM_SETTINGS_ID, 'settings-outline'],
+]);
 
 export const tileStyle = (
   size: number,
@@ -16,17 +24,17 @@ export const tileStyle = (
 });
 
 export const AppIcon = memo(function AppIcon({
-  uri,
+  app: { id, iconUri: uri },
   size = 32,
 }: {
-  uri: string | null;
+  app: App;
   size?: number;
 }): ReactElement {
   const theme = useTheme();
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
   return uri === null || uri === brokenUri ? (
     <View style={[styles.blank, tileStyle(size), { backgroundColor: theme.pressed }]}>
-      <Icon name="apps-outline" size={size / 2} color={theme.secondary} />
+      <Icon name={OWN_GLYPHS.get(id) ?? 'apps-outline'} size={size / 2} color={theme.secondary} />
     </View>
   ) : (
     <Image

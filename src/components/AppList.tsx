@@ -4,11 +4,11 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { nameOf } from '../domain/search';
 import type { App } from '../domain/types';
-import { durations } from '../theme/motion';
 import { useTextScale } from '../theme/textScale';
 import { useTheme } from '../theme/ThemeProvider';
 import { space } from '../theme/tokens';
 import { AppIcon } from './AppIcon';
+import { holdProps } from './holdProps';
 import { Icon } from './Icon';
 import { Label } from './Label';
 
@@ -45,16 +45,15 @@ const AppRow = memo(function AppRow(props: RowProps): ReactElement {
       role={isPicked === undefined ? 'button' : 'checkbox'}
       aria-checked={isPicked}
       aria-label={nameOf(app)}
-      delayLongPress={durations.hold}
       onPress={() => onPress(app.id)}
-      onLongPress={onHold && (() => onHold(app.id))}
+      {...(onHold && holdProps(() => onHold(app.id)))}
       style={({ pressed }) => [
         styles.row,
         { height },
         pressed && { backgroundColor: props.pressed },
       ]}
     >
-      <AppIcon uri={app.iconUri} size={36} />
+      <AppIcon app={app} size={36} />
       <Label color={text} numberOfLines={lines} style={styles.name}>
         {nameOf(app)}
       </Label>
@@ -106,5 +105,5 @@ export function AppList({ apps, pickedIds, query, empty, testID, ...shared }: Pr
 const styles = StyleSheet.create({
   list: { flex: 1 },
   row: { alignItems: 'center', flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg },
-  name: { flex: 1, textAlign: 'left' },
+  name: { flex: 1, minWidth: 0 },
 });

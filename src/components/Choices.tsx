@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
+import { useTileBasis } from '../theme/tiles';
 import { radius, space, TOUCH_TARGET } from '../theme/tokens';
 import { Label } from './Label';
 
@@ -21,6 +22,7 @@ export function Choices<Value extends string>({
   onChoose,
 }: Props<Value>): ReactElement {
   const theme = useTheme();
+  const flexBasis = useTileBasis();
   return (
     <View role="radiogroup" aria-label={label} style={styles.choices}>
       {(Object.keys(names) as Value[]).map((value) => (
@@ -32,6 +34,7 @@ export function Choices<Value extends string>({
           style={({ pressed }) => [
             styles.choice,
             {
+              flexBasis,
               backgroundColor:
                 value === chosen ? theme.accent : pressed ? theme.separator : theme.pressed,
             },
@@ -55,7 +58,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
-    minWidth: '30%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
   },
 });

@@ -47,6 +47,7 @@ const Panel = memo(function Panel({
   const outsideFrame = useWindowDimensions().height - frame.height;
   const maxHeight = frame.height - insets.top - space.xxl;
   const [overflows, setOverflows] = useState(false);
+  const scroll = useRef<ScrollView>(null);
   const timing = (duration: number): { duration: number; easing: (t: number) => number } => ({
     duration: isReduced ? durations.reduced : duration,
     easing: Easing.out(Easing.ease),
@@ -77,9 +78,14 @@ const Panel = memo(function Panel({
         }}
       >
         <ScrollView
+          ref={scroll}
           scrollEnabled={overflows}
           nestedScrollEnabled
-          onContentSizeChange={(_, height) => setOverflows(height > maxHeight)}
+          // One question gives way to the next in the same sheet, and is read from its top.
+          onContentSizeChange={(_, height) => {
+            if (overflows) scroll.current?.scrollTo({ y: 0, animated: false });
+            setOverflows(height > maxHeight);
+          }}
           style={{ maxHeight }}
         >
           <View role="dialog" style={[styles.content, { paddingBottom: insets.bottom + space.md }]}>

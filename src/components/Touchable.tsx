@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { durations, springs } from '../theme/motion';
+import { springs } from '../theme/motion';
 import { useReducedMotion } from '../theme/ThemeProvider';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -26,7 +26,6 @@ export function Touchable({ label, style, ...props }: TouchableProps): ReactElem
     <AnimatedPressable
       role="button"
       aria-label={label}
-      delayLongPress={durations.hold}
       onPressIn={() => pressed.set(withSpring(1, springs.press))}
       onPressOut={() => pressed.set(withSpring(0, springs.press))}
       style={[style, feedback]}

@@ -42,6 +42,9 @@ export function withItems(layout: Layout, modeId: ModeId, items: Item[]): Layout
 export const appsOf = (layout: Layout, modeId: ModeId): string[] =>
   itemsOf(layout, modeId).flatMap(({ id, folder }) => folder?.packageNames ?? [id]);
 
+export const modesWith = (layout: Layout, appId: string): ModeId[] =>
+  layout.modes.map(({ id }) => id).filter((id) => appsOf(layout, id).includes(appId));
+
 export const withoutApps = (items: Item[], isDropped: (appId: string) => boolean): Item[] =>
   items.flatMap((item) => {
     if (!item.folder) return isDropped(item.id) ? [] : [item];

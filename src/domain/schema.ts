@@ -5,14 +5,7 @@ import { MAX_FOLDER_NAME, PAUSE_SECONDS, TIMER_MINUTES, WIDGET_CELLS } from './l
 export const MODE_IDS = ['personal', 'work', 'study', 'sleep', 'detox', 'travel'] as const;
 export const THEME_IDS = ['system', 'lightCalm', 'darkCalm', 'oledBlack', 'skyBlue'] as const;
 export const GRADIENT_IDS = ['dawn', 'mist', 'meadow', 'dusk', 'forest', 'deep'] as const;
-export const GESTURE_ACTIONS = [
-  'drawer',
-  'modes',
-  'reflection',
-  'settings',
-  'lock',
-  'none',
-] as const;
+const GESTURE_ACTIONS = ['drawer', 'modes', 'reflection', 'settings', 'lock', 'none'] as const;
 
 const wholeNumber = (
   { min, max }: { min: number; max: number },

@@ -24,5 +24,4 @@ export type App = StoredState['knownApps'][number];
 export type Days = StoredState['days'];
 export type DaySummary = Days[string];
 export type StoredSample = StoredState['photos'][string];
-export type TelemetryEvent = StoredState['telemetry'][number];
 export type LoggedEvent = InferOutput<typeof eventLogSchema>[number];

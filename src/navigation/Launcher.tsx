@@ -13,7 +13,7 @@ import { SheetHost } from '../screens/sheets/SheetHost';
 import { returnHome } from '../store/lifecycle';
 import { usePhone } from '../store/phone';
 import { closeDrawer, closeSheet, useUi } from '../store/ui';
-import { resumePhotoChoice } from '../store/wallpaper';
+import { resumePhotoChoice } from '../store/wallpaperDraft';
 import { useTheme } from '../theme/ThemeProvider';
 import { Stack } from './Stack';
 

@@ -11,16 +11,20 @@ interface Props {
   query: string;
   hasListing: boolean;
   color: string;
+  /** The list is cut down to the essentials of a Detox. */
+  isDetox?: boolean;
 }
 
 /** Says why a list of apps is empty, and what to do about it. */
-export function NoApps({ query, hasListing, color }: Props): ReactElement {
+export function NoApps({ query, hasListing, color, isDetox }: Props): ReactElement {
   const scanFailed = usePhone((phone) => phone.scanFailed);
   const message = !hasListing
     ? "Your apps couldn't be listed. Your setup is safe."
     : query.trim() === ''
       ? 'No apps to show. Hidden apps are in Settings.'
-      : 'No app has that name.';
+      : isDetox
+        ? 'During Detox, search finds only your essential apps.'
+        : 'No app has that name.';
   return (
     <View style={styles.empty}>
       {hasListing || scanFailed ? (

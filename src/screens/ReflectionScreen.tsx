@@ -107,13 +107,13 @@ export function ReflectionScreen(): ReactElement {
       {hasUsage && (
         <Group title="Most used" note={top.length === 0 ? 'Nothing yet today.' : undefined}>
           {top.map(({ packageName, minutes }) => {
-            const { iconUri, label } = findApp(packageName);
+            const app = findApp(packageName);
             return (
               <Row
                 key={packageName}
                 testID="top-app"
-                leading={<AppIcon uri={iconUri} />}
-                title={label}
+                leading={<AppIcon app={app} />}
+                title={app.label}
                 value={formatMinutes(minutes)}
               />
             );

@@ -45,7 +45,7 @@ async function start(appId: string): Promise<void> {
     await device.launch(appId);
   } catch {
     forgetLastLaunch();
-    return notify(`${nameOf(findApp(appId))} couldn't be opened. It may be updating or paused.`);
+    return notify(`Couldn't open ${nameOf(findApp(appId))}. It may be updating or paused.`);
   }
   useUi.setState({ isDrawerOpen: false });
   const { distracting } = prefsFor(appId);
@@ -72,7 +72,9 @@ export async function openApp(appId: string): Promise<void> {
   settleIfDue();
   const state = useStored.getState();
   if (state.active.modeId === 'detox' && !detoxAppIds(state).includes(appId)) {
-    return notify(`${nameOf(findApp(appId))} isn't one of your essentials. End Detox to open it.`);
+    return notify(
+      `This isn't one of your essentials. End Detox to open ${nameOf(findApp(appId))}.`,
+    );
   }
   const reading = prefsFor(appId).dailyLimitMin !== null && (await usedUpTimer(appId));
   if (reading) openSheet({ kind: 'timer', reading });

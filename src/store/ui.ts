@@ -5,6 +5,7 @@ import type { TimerReading } from '../domain/timers';
 
 export type SheetRequest =
   | { kind: 'modes' }
+  | { kind: 'detox' }
   | { kind: 'app'; appId: string }
   | { kind: 'hide'; appId: string }
   | { kind: 'chooseFolder'; appId: string }

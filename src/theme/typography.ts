@@ -15,6 +15,8 @@ const style = (fontFamily: string, size: number, line: number, letterSpacing = 0
   fontSize: scalable(size),
   lineHeight: scalable(line),
   letterSpacing,
+  // A right-to-left name keeps its place in a column of other names.
+  textAlign: 'left',
 });
 
 export const typography = StyleSheet.create({

@@ -43,6 +43,7 @@ export const Dock = memo(function Dock({ modeId }: { modeId: ModeId }): ReactEle
       <Touchable
         testID={useLiveId('mode-chip')}
         label={`${name} mode. Switch mode`}
+        aria-live="polite"
         onPress={() => run('modes')}
       >
         <InkCard area="dock" style={[styles.pill, styles.chip]}>

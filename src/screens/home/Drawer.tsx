@@ -22,6 +22,7 @@ function DrawerContent({ isInFront }: { isInFront: boolean }): ReactElement {
   const ink = useInk();
   const insets = useSafeAreaInsets();
   const apps = useDrawerApps();
+  const isDetox = useStored((state) => state.active.modeId === 'detox');
   const [query, setQuery] = useState('');
   const found = useMemo(() => searchApps(apps ?? [], query), [apps, query]);
   const input = useRef<TextInput>(null);
@@ -57,7 +58,9 @@ function DrawerContent({ isInFront }: { isInFront: boolean }): ReactElement {
           pressed={ink.pressed}
           onPress={openApp}
           onHold={openAppMenu}
-          empty={<NoApps query={query} hasListing={apps !== null} color={ink.text} />}
+          empty={
+            <NoApps query={query} hasListing={apps !== null} color={ink.text} isDetox={isDetox} />
+          }
         />
       </View>
     </KeyboardAvoidingView>
@@ -65,9 +68,12 @@ function DrawerContent({ isInFront }: { isInFront: boolean }): ReactElement {
 }
 
 export function Drawer({ isInFront }: { isInFront: boolean }): ReactElement {
-  const backdrop = useBackdrop(useStored((state) => state.active.modeId));
+  const modeId = useStored((state) => state.active.modeId);
+  const backdrop = useBackdrop(modeId);
   return (
     <Fade
+      // If Detox ends meanwhile, mounting afresh takes the system bars back from the new Home.
+      key={modeId}
       testID="drawer"
       rise={space.lg}
       needsOffscreenAlphaCompositing

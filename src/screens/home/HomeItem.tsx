@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'rea
 
 import { AppIcon, tileStyle } from '../../components/AppIcon';
 import { Badge, withBadge } from '../../components/Badge';
+import { holdProps } from '../../components/holdProps';
 import { Icon } from '../../components/Icon';
 import { InkCard } from '../../components/wallpaper/InkCard';
 import { useInk, useTextColor } from '../../components/wallpaper/inkContext';
@@ -12,7 +13,6 @@ import { useBadgeCount } from '../../hooks/useBadgeCount';
 import type { HomeEntry } from '../../hooks/useHomeModel';
 import { openApp, openAppMenu } from '../../store/launch';
 import { openSheet } from '../../store/ui';
-import { durations } from '../../theme/motion';
 import { space, TOUCH_TARGET } from '../../theme/tokens';
 import { useLiveId } from './controls';
 
@@ -49,7 +49,7 @@ function FolderTile({ entry, size }: { entry: HomeEntry; size: number }): ReactE
       style={[styles.folder, tileStyle(size), { gap: size * 0.06, padding: size * 0.13 }]}
     >
       {entry.apps.slice(0, 4).map((app) => (
-        <AppIcon key={app.id} uri={app.iconUri} size={Math.floor(size * 0.32)} />
+        <AppIcon key={app.id} app={app} size={Math.floor(size * 0.32)} />
       ))}
     </InkCard>
   );
@@ -68,7 +68,7 @@ const Face = memo(function Face({ entry, cell, count }: Props & { count: number 
         {isFolder ? (
           <FolderTile entry={entry} size={cell.iconSize} />
         ) : (
-          <AppIcon uri={apps[0]?.iconUri ?? null} size={cell.iconSize} />
+          apps[0] && <AppIcon app={apps[0]} size={cell.iconSize} />
         )}
         {count > 0 && <ItemBadge count={count} style={styles.corner} />}
       </View>
@@ -99,9 +99,8 @@ export const HomeItem = memo(function HomeItem({ entry, cell }: Props): ReactEle
       testID={useLiveId(`${isFolder ? 'folder' : 'app'}:${id}`)}
       role="button"
       aria-label={withBadge(spoken, count)}
-      delayLongPress={durations.hold}
       onPress={isFolder ? showFolder : () => openApp(id)}
-      onLongPress={isFolder ? showFolder : () => openAppMenu(id)}
+      {...holdProps(isFolder ? showFolder : () => openAppMenu(id))}
       style={({ pressed }) => [
         cell ? [styles.cell, { width: cell.width }] : styles.row,
         pressed && styles.pressed,

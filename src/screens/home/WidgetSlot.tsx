@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { WidgetView } from '../../../modules/device-apps/src';
+import { holdProps } from '../../components/holdProps';
 import { Label } from '../../components/Label';
 import { InkCard } from '../../components/wallpaper/InkCard';
 import { useTextColor } from '../../components/wallpaper/inkContext';
@@ -9,7 +10,6 @@ import { WIDGET_CELL_DP } from '../../domain/widgets';
 import type { HomeWidget } from '../../hooks/useHomeModel';
 import { openSheet } from '../../store/ui';
 import { reconnectWidget } from '../../store/widgets';
-import { durations } from '../../theme/motion';
 import { space } from '../../theme/tokens';
 import { useLiveId } from './controls';
 
@@ -34,9 +34,8 @@ export function WidgetSlot({ widget }: { widget: HomeWidget }): ReactElement {
     <Pressable
       testID={testID}
       role="button"
-      delayLongPress={durations.hold}
       onPress={status === 'gone' ? offerRemoval : () => reconnectWidget(widget)}
-      onLongPress={offerRemoval}
+      {...holdProps(offerRemoval)}
     >
       <InkCard area="prompts" style={[styles.placeholder, { minHeight: height }]}>
         <Label variant="subhead" color={color} style={styles.message}>

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
@@ -10,11 +10,13 @@ import { becomeHomeApp } from '../../store/access';
 import { usePhone } from '../../store/phone';
 import { changeSetup } from '../../store/setup';
 import { useStored } from '../../store/stored';
+import { useTextScale } from '../../theme/textScale';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radius, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { AccessRows } from '../AccessRows';
 import { AppChooser, toggled } from '../AppChooser';
 import { Intro } from './Intro';
+import { PageDots } from './PageDots';
 
 const PAGES = ['welcome', 'home', 'access', 'apps'] as const;
 
@@ -31,6 +33,16 @@ export function OnboardingScreen(): ReactElement {
   const [complaint, setComplaint] = useState<string>();
   const page = PAGES[index];
   const asksForHome = page === 'home' && !isDefaultHome;
+  // With large text, the list of apps needs the room that its title and the dots would take.
+  const isCramped = useTextScale() > 1.3 && page === 'apps';
+
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (index > 0) turnTo(index - 1);
+      return index > 0 || isDefaultHome;
+    });
+    return () => back.remove();
+  }, [index, isDefaultHome]);
 
   function pick(appId: string): void {
     const next = toggled(pickedIds, appId);
@@ -95,9 +107,11 @@ export function OnboardingScreen(): ReactElement {
         {page === 'apps' && (
           <>
             <View style={styles.heading}>
-              <Label variant="heading" role="heading">
-                Your everyday apps
-              </Label>
+              {!isCramped && (
+                <Label variant="heading" role="heading">
+                  Your everyday apps
+                </Label>
+              )}
               <Label variant="subhead" tone={complaint ? 'danger' : 'secondary'} aria-live="polite">
                 {complaint ??
                   `Pick ${FIRST_APPS.min} to ${FIRST_APPS.max} for Personal mode. ${pickedIds.length} chosen.`}
@@ -108,22 +122,7 @@ export function OnboardingScreen(): ReactElement {
         )}
         <View style={styles.footer}>
           {asksForHome && <Button kind="plain" title="Later" onPress={() => turnTo(index + 1)} />}
-          <View
-            style={styles.dots}
-            accessible
-            role="img"
-            aria-label={`Step ${index + 1} of ${PAGES.length}`}
-          >
-            {PAGES.map((name) => (
-              <View
-                key={name}
-                style={[
-                  styles.dot,
-                  { backgroundColor: name === page ? theme.accent : theme.separator },
-                ]}
-              />
-            ))}
-          </View>
+          {!isCramped && <PageDots index={index} count={PAGES.length} />}
           <Button testID="onboarding-next" title={action} onPress={moveOn} />
         </View>
       </View>
@@ -140,6 +139,4 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
   },
   footer: { gap: space.md, padding: space.lg, paddingTop: space.md },
-  dots: { flexDirection: 'row', gap: space.sm, justifyContent: 'center' },
-  dot: { borderRadius: radius.pill, height: 8, width: 8 },
 });

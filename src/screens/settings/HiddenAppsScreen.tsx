@@ -26,7 +26,7 @@ export function HiddenAppsScreen(): ReactElement {
             key={app.id}
             testID={`app:${app.id}`}
             title={nameOf(app)}
-            leading={<AppIcon uri={app.iconUri} size={30} />}
+            leading={<AppIcon app={app} size={30} />}
             onPress={() => openApp(app.id)}
             actions={
               <Button

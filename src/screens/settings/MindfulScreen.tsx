@@ -54,7 +54,7 @@ export function MindfulScreen(): ReactElement {
             testID={`app:${app.id}`}
             title={nameOf(app)}
             aria-label={`Pause before ${nameOf(app)}`}
-            leading={<AppIcon uri={app.iconUri} size={30} />}
+            leading={<AppIcon app={app} size={30} />}
             isOn={prefs.mindfulOpen}
             onChange={(mindfulOpen) => changeAppPrefs(app.id, { mindfulOpen })}
           />

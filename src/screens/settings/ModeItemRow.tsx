@@ -58,7 +58,7 @@ export function ModeItemRow({
         title={name}
         detail={index >= MAX_HOME_ITEMS ? `Not shown: Home holds ${MAX_HOME_ITEMS}` : undefined}
         icon={app ? undefined : 'folder-outline'}
-        leading={app && <AppIcon uri={app.iconUri} size={30} />}
+        leading={app && <AppIcon app={app} size={30} />}
         aria-expanded={isOpen}
         onPress={onToggle}
         onLongPress={startDrag}

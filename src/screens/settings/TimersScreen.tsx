@@ -22,7 +22,7 @@ export function TimersScreen(): ReactElement {
             testID={`app:${app.id}`}
             title={nameOf(app)}
             value={`${prefs.dailyLimitMin} min a day`}
-            leading={<AppIcon uri={app.iconUri} size={30} />}
+            leading={<AppIcon app={app} size={30} />}
             leadsOn
             onPress={() => navigate('TimerEditor', { appId: app.id })}
           />

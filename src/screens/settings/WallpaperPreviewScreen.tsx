@@ -12,7 +12,7 @@ import { CENTRED, coverBox, dragFocus } from '../../domain/wallpaper/geometry';
 import { useHomeModel } from '../../hooks/useHomeModel';
 import { useStored } from '../../store/stored';
 import { closeEverything } from '../../store/ui';
-import { applyDraft, setCandidate, useDraft, type Candidate } from '../../store/wallpaper';
+import { applyDraft, setCandidate, useDraft, type Candidate } from '../../store/wallpaperDraft';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
 import { builtInColors, gradientBackdrop, photoBackdrop } from '../../theme/wallpapers';

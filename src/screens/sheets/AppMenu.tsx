@@ -1,33 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { Heading } from '../../components/Heading';
 import { Row } from '../../components/Row';
-import { saveFolder } from '../../domain/folders';
-import { addApp, appsOf, removeApp, removeEverywhere } from '../../domain/items';
+import { addApp, appsOf, modesWith, removeApp } from '../../domain/items';
 import { MODE_NAMES } from '../../domain/modes';
-import { changePrefs, prefsOf } from '../../domain/prefs';
-import { MODE_IDS } from '../../domain/schema';
+import { prefsOf } from '../../domain/prefs';
 import { nameOf } from '../../domain/search';
-import type { StoredState } from '../../domain/types';
+import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { findApp } from '../../store/apps';
 import { changeAppPrefs, changeSetup } from '../../store/setup';
-import { useStored } from '../../store/stored';
 import { closing, notify, openSheet } from '../../store/ui';
 
-interface Props {
-  appId: string;
-}
-
-/** The state when the sheet opened, so that its rows do not change as it slides away. */
-const useStateAtOpening = (): StoredState => useState(useStored.getState)[0];
-
-const modesWith = (state: StoredState, appId: string): string[] =>
-  MODE_IDS.filter((modeId) => appsOf(state, modeId).includes(appId)).map((id) => MODE_NAMES[id]);
-
-export function AppMenu({ appId }: Props): ReactElement {
+export function AppMenu({ appId }: { appId: string }): ReactElement {
   const navigation = useNavigation();
   const state = useStateAtOpening();
   const { modeId } = state.active;
@@ -80,7 +66,10 @@ export function AppMenu({ appId }: Props): ReactElement {
           icon="pause-circle-outline"
           title={distracting ? 'Unmark as distracting' : 'Mark as distracting'}
           detail={distracting ? undefined : 'Adds a pause before it opens'}
-          onPress={closing(() => changeAppPrefs(appId, { distracting: !distracting }))}
+          onPress={closing(() => {
+            changeAppPrefs(appId, { distracting: !distracting });
+            notify(distracting ? 'It opens at once again.' : 'It now opens after a pause.');
+          })}
         />
         <Row
           testID="action:hide"
@@ -91,62 +80,6 @@ export function AppMenu({ appId }: Props): ReactElement {
               ? () => openSheet({ kind: 'hide', appId })
               : closing(() => changeAppPrefs(appId, { hidden: !hidden }))
           }
-        />
-      </Group>
-    </>
-  );
-}
-
-export function HideQuestion({ appId }: Props): ReactElement {
-  const modes = modesWith(useStateAtOpening(), appId).join(', ');
-  const hideEverywhere = (): boolean =>
-    changeSetup((setup) => ({
-      ...removeEverywhere(setup, (id) => id === appId),
-      appPrefs: changePrefs(setup.appPrefs, appId, { hidden: true }),
-    }));
-  return (
-    <>
-      <Heading title={`Hide ${nameOf(findApp(appId))}`}>
-        {`It leaves the app list and search. Should it stay on Home in ${modes}?`}
-      </Heading>
-      <Button title="Remove from modes" onPress={closing(hideEverywhere)} />
-      <Button
-        kind="tinted"
-        title="Keep in modes"
-        onPress={closing(() => changeAppPrefs(appId, { hidden: true }))}
-      />
-    </>
-  );
-}
-
-export function FolderChoice({ appId }: Props): ReactElement {
-  const navigation = useNavigation();
-  const { folders, active } = useStateAtOpening();
-  const { modeId } = active;
-  return (
-    <>
-      <Heading title="Add to folder" />
-      <Group>
-        {folders
-          .filter((folder) => folder.modeId === modeId)
-          .map((folder) => {
-            const packageNames = [...new Set([...folder.packageNames, appId])];
-            const add = (): boolean =>
-              changeSetup((setup) => saveFolder(setup, { ...folder, packageNames }));
-            return (
-              <Row
-                key={folder.id}
-                icon="folder-outline"
-                title={folder.name}
-                onPress={closing(add)}
-              />
-            );
-          })}
-        <Row
-          icon="add"
-          tone="accent"
-          title="New folder"
-          onPress={closing(() => navigation.navigate('FolderEditor', { modeId, appId }))}
         />
       </Group>
     </>

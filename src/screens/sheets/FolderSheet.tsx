@@ -6,6 +6,7 @@ import { Badge, withBadge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Group } from '../../components/Group';
 import { Heading } from '../../components/Heading';
+import { holdProps } from '../../components/holdProps';
 import { Row } from '../../components/Row';
 import { nameOf } from '../../domain/search';
 import { useBadgeCount } from '../../hooks/useBadgeCount';
@@ -24,10 +25,10 @@ function FolderApp({ appId }: { appId: string }): ReactElement {
       testID={`app:${appId}`}
       title={nameOf(app)}
       aria-label={withBadge(nameOf(app), count)}
-      leading={<AppIcon uri={app.iconUri} />}
+      leading={<AppIcon app={app} />}
       trailing={count > 0 && <Badge count={count} fill={theme.accent} text={theme.onAccent} />}
       onPress={() => openApp(appId)}
-      onLongPress={() => openAppMenu(appId)}
+      {...holdProps(() => openAppMenu(appId))}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -13,28 +13,21 @@ import { appsOf } from '../../domain/items';
 import { MODE_NAMES } from '../../domain/modes';
 import { MODE_IDS } from '../../domain/schema';
 import type { ModeId } from '../../domain/types';
-import { useLayout } from '../../hooks/useLayout';
+import { useStateAtOpening } from '../../hooks/useStateAtOpening';
 import { switchMode } from '../../store/modes';
-import { useStored } from '../../store/stored';
-import { closeSheet, closing } from '../../store/ui';
-import { useTextScale } from '../../theme/textScale';
+import { closeSheet, closing, openSheet } from '../../store/ui';
 import { useTheme } from '../../theme/ThemeProvider';
+import { useTileBasis } from '../../theme/tiles';
 import { radius, space } from '../../theme/tokens';
-import { DetoxDurations } from './DetoxDurations';
 
 export function ModeSwitcher(): ReactElement {
   const theme = useTheme();
   const navigation = useNavigation();
-  const layout = useLayout();
-  // The sheet slides away as it was, and leaves the frame to the Home that is arriving.
-  const [activeId] = useState(useStored.getState().active.modeId);
-  const [asksDuration, setAsksDuration] = useState(false);
-  const scale = useTextScale();
-  const flexBasis = scale > 1.6 ? '100%' : scale > 1.1 ? '45%' : '30%';
-  if (asksDuration) return <DetoxDurations />;
+  const state = useStateAtOpening();
+  const flexBasis = useTileBasis();
 
   function choose(modeId: ModeId): void {
-    if (modeId === 'detox') return setAsksDuration(true);
+    if (modeId === 'detox') return openSheet({ kind: 'detox' });
     closeSheet();
     switchMode(modeId);
   }
@@ -44,8 +37,8 @@ export function ModeSwitcher(): ReactElement {
       <Heading title="Switch mode" />
       <View style={styles.tiles}>
         {MODE_IDS.map((modeId) => {
-          const isActive = modeId === activeId;
-          const count = countOf(appsOf(layout, modeId).length, 'app');
+          const isActive = modeId === state.active.modeId;
+          const count = countOf(appsOf(state, modeId).length, 'app');
           return (
             <Touchable
               key={modeId}

@@ -2,16 +2,21 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Sheet } from '../../components/Sheet';
 import { closeSheet, useUi, type SheetRequest } from '../../store/ui';
-import { AppMenu, FolderChoice, HideQuestion } from './AppMenu';
+import { AppMenu } from './AppMenu';
+import { DetoxDurations } from './DetoxDurations';
+import { FolderChoice } from './FolderChoice';
 import { FolderSheet } from './FolderSheet';
-import { LockExplanation, WidgetMenu } from './Questions';
+import { HideQuestion } from './HideQuestion';
 import { ModeSwitcher } from './ModeSwitcher';
+import { LockExplanation, WidgetMenu } from './Questions';
 import { TimerSheet } from './TimerSheet';
 
 function contentOf(request: SheetRequest): ReactElement {
   switch (request.kind) {
     case 'modes':
       return <ModeSwitcher />;
+    case 'detox':
+      return <DetoxDurations />;
     case 'app':
       return <AppMenu appId={request.appId} />;
     case 'hide':
