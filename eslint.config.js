@@ -5,7 +5,7 @@ const globals = require('globals');
 /** Each layer may import only those after it. */
 const LAYERS = ['navigation', 'screens', 'hooks', 'store', 'services'];
 const folders = (names) => names.map((name) => `./src/${name}`);
-const TESTS = ['**/__tests__/**', 'jest.setup.js'];
+const TESTS = ['**/__tests__/**'];
 
 module.exports = defineConfig([
   { ignores: ['dist', 'android', '.cache', '.expo', 'test-results'] },

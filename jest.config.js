@@ -4,5 +4,5 @@ module.exports = {
   preset: 'jest-expo/android',
   testMatch: ['**/__tests__/**/*.test.{js,ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
-  setupFiles: [...preset.setupFiles],
+  setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
 };

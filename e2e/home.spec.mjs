@@ -69,7 +69,7 @@ test('an app keeps its place until its uninstall is confirmed', async ({ phone }
   await phone.restart();
   await expect(phone.appsIn('home-items')).toHaveText(FIRST_APPS);
   await phone.app('camera').tap();
-  await expect(phone.text(/couldn't be opened/)).toBeVisible();
+  await expect(phone.text(/Couldn't open Camera/)).toBeVisible();
   await phone.standIn('uninstall', 'com.example.camera');
   await expect(phone.appsIn('home-items')).toHaveText(['Calendar', 'Maps', 'Messages']);
 });

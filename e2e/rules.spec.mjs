@@ -1,3 +1,5 @@
+import { png } from './support/images.mjs';
+import { toneOf } from './support/pixels.mjs';
 import { expect, FIRST_APPS, test } from './support/test.mjs';
 
 test('an empty mode offers "Add apps", and its own tile only closes the switcher', async ({
@@ -76,4 +78,29 @@ test('a work copy is told apart and opens by its own id', async ({ phone }) => {
   await phone.drawer();
   await phone.text('Maps (Work)').tap();
   expect(await phone.standIn('launches')).toEqual(['com.example.maps#work']);
+});
+
+test('a damaged day and a damaged photo cost nothing else, and are not written over', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await phone.setWallpaper(await png(() => 10));
+  const damaged = await page.evaluate(() => {
+    const keys = Object.keys(localStorage).filter((key) => /:(days|photos):/.test(key));
+    keys.forEach((key) => (localStorage[key] = '{"cut'));
+    return keys;
+  });
+  await phone.restart();
+  await expect(phone.text(/Part of your setup couldn't be read/)).toBeVisible();
+  await expect(phone.appsIn('home-items')).toHaveText(FIRST_APPS);
+  expect(await toneOf(phone.id('home-clock'))).toBe('dark');
+  await phone.app('maps').tap();
+  await phone.restart();
+  await phone.reflection();
+  await expect(phone.id('reflection-opens')).toHaveText('1');
+  expect(await page.evaluate((keys) => keys.map((key) => localStorage[key]), damaged)).toEqual([
+    '{"cut',
+    '{"cut',
+  ]);
+  expect(await phone.keptPhotos()).toHaveLength(1);
 });

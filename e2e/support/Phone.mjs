@@ -45,7 +45,7 @@ export class Phone {
     for (const name of names) {
       const row = this.app(name, 'picker-list');
       const isListed = (await row.count()) > 0;
-      if (!isListed) await search.fill(name.split('.').at(-1).replace('dialer', 'phone'));
+      if (!isListed) await search.fill(name.split('.').at(-1));
       await row.tap();
       if (!isListed) await search.fill('');
     }
