@@ -22,7 +22,7 @@ export function returnHome(): void {
   closeEverything();
 }
 
-let isInFront = true;
+let isInFront = false;
 /** False once the phone's apps have changed behind another app. A burst of updates costs one scan. */
 let isListingFresh = false;
 
@@ -33,9 +33,14 @@ function rescan(): void {
   void readBoundWidgets();
 }
 
+function rest(): void {
+  isInFront = false;
+  stopClock();
+}
+
 /** Whatever may have changed while the launcher was not in front. */
 function refresh(): void {
-  isInFront = true;
+  if (!isInFront) return;
   settle();
   runClock();
   void readAccess();
@@ -65,20 +70,17 @@ function startFollowing(): () => void {
   void AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion);
   const motion = AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
   // Asking the phone can wait until Home has been drawn.
-  const firstLook = requestAnimationFrame(() => setTimeout(refresh));
+  requestAnimationFrame(() => setTimeout(refresh));
   const stops = [
-    () => cancelAnimationFrame(firstLook),
     () => device.watchUsage(false),
     () => motion.remove(),
-    stopClock,
+    rest,
     device.on('resumed', () => {
+      isInFront = true;
       forgetLastLaunch();
       refresh();
     }),
-    device.on('paused', () => {
-      isInFront = false;
-      stopClock();
-    }),
+    device.on('paused', rest),
     device.on('clockChanged', runClock),
     device.on('homePressed', returnHome),
     device.on('badgesChanged', readBadges),
@@ -96,7 +98,7 @@ function startFollowing(): () => void {
     }),
   ];
   device.watchUsage(hasTimer());
-  isListingFresh = false;
+  [isInFront, isListingFresh] = [true, false];
   runClock();
   return () => stops.forEach((stop) => stop());
 }
