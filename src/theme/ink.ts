@@ -77,7 +77,7 @@ const SURROUNDINGS = 48;
 
 /** A veil fades over a longer way the stronger it is, and the smoother the photo around it. */
 const featherFor = (opacity: number, smoothness: number): number =>
-  Math.round(32 + 130 * Math.sqrt(opacity) * smoothness + 16 * opacity);
+  Math.round(32 + 24 * opacity + 260 * Math.sqrt(opacity) * smoothness ** 2.5);
 
 function runOffEdges({ x, y, width, height }: Box, screen: Size): Box {
   const left = x < EDGE_REACH ? 0 : x;

@@ -7,8 +7,8 @@ const CELL_DP = 8;
 /** From this relative luminance upward, dark text reads with no help. */
 const BRIGHT_ENOUGH = 0.21;
 
-/** The largest step in grey from one cell to the next that is not seen as detail. */
-const EVEN_STEP = 6;
+/** A step in grey from one cell to the next that counts fully as detail. No step counts for more. */
+const DETAIL_STEP = 14;
 
 /** A grid over an image. Each cell holds three greys, 0 to 255. */
 export interface Sample extends Size {
@@ -85,7 +85,7 @@ export const cellFor = (image: Size, screen: Size): number =>
 export interface Reading {
   /** The spec's average luminance, 0 to 1. */
   average: number;
-  /** The share of it that is as even as a clear sky, 0 to 1. */
+  /** From 0 where it is detail all over to 1 for a clear sky. */
   smoothness: number;
   lightest: number;
   darkest: number;
@@ -112,12 +112,18 @@ export function readBehind(sample: Sample, placement: Box, box: Box): Reading {
       const step = mean[index]! - mean[index - (column > left ? 1 : 0) - above]!;
       area += weight;
       sum += mean[index]! * weight;
-      if (step <= EVEN_STEP && step >= -EVEN_STEP) even += weight;
+      const calm = DETAIL_STEP - (step < 0 ? -step : step);
+      if (calm > 0) even += calm * weight;
       if (lightest[index]! > most) most = lightest[index]!;
       if (darkest[index]! < least) least = darkest[index]!;
     }
   }
-  return { average: sum / area / 255, smoothness: even / area, lightest: most, darkest: least };
+  return {
+    average: sum / area / 255,
+    smoothness: even / area / DETAIL_STEP,
+    lightest: most,
+    darkest: least,
+  };
 }
 
 export const packSample = (sample: Sample): StoredSample => ({
