@@ -68,7 +68,9 @@ export function AppMenu({ appId }: { appId: string }): ReactElement {
           detail={distracting ? undefined : 'Adds a pause before it opens'}
           onPress={closing(() => {
             changeAppPrefs(appId, { distracting: !distracting });
-            notify(distracting ? 'It opens at once again.' : 'It now opens after a pause.');
+            notify(
+              distracting ? 'That app opens at once again.' : 'That app now opens after a pause.',
+            );
           })}
         />
         <Row
