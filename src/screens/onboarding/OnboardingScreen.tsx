@@ -16,7 +16,7 @@ import { space } from '../../theme/tokens';
 import { AccessRows } from '../AccessRows';
 import { AppChooser, toggled } from '../AppChooser';
 import { Intro } from './Intro';
-import { PageDots } from './PageDots';
+import { StepMarks } from './StepMarks';
 
 const PAGES = ['welcome', 'home', 'access', 'apps'] as const;
 
@@ -122,7 +122,7 @@ export function OnboardingScreen(): ReactElement {
         )}
         <View style={styles.footer}>
           {asksForHome && <Button kind="plain" title="Later" onPress={() => turnTo(index + 1)} />}
-          {!isCramped && <PageDots index={index} count={PAGES.length} />}
+          {!isCramped && <StepMarks index={index} count={PAGES.length} />}
           <Button testID="onboarding-next" title={action} onPress={moveOn} />
         </View>
       </View>

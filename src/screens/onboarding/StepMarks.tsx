@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
 
-export function PageDots({ index, count }: { index: number; count: number }): ReactElement {
+export function StepMarks({ index, count }: { index: number; count: number }): ReactElement {
   const { accent, separator } = useTheme();
   return (
     <View style={styles.dots} accessible role="img" aria-label={`Step ${index + 1} of ${count}`}>
