@@ -15,21 +15,21 @@ interface Props {
   isDetox?: boolean;
 }
 
+function reasonFor({ query, hasListing, isDetox }: Omit<Props, 'color'>): string {
+  if (!hasListing) return "Your apps couldn't be listed. Your setup is safe.";
+  if (query.trim() === '') return 'No apps to show. Hidden apps are in Settings.';
+  return isDetox ? 'During Detox, search finds only your essential apps.' : 'No app has that name.';
+}
+
 /** Says why a list of apps is empty, and what to do about it. */
-export function NoApps({ query, hasListing, color, isDetox }: Props): ReactElement {
+export function NoApps({ color, ...list }: Props): ReactElement {
+  const { hasListing } = list;
   const scanFailed = usePhone((phone) => phone.scanFailed);
-  const message = !hasListing
-    ? "Your apps couldn't be listed. Your setup is safe."
-    : query.trim() === ''
-      ? 'No apps to show. Hidden apps are in Settings.'
-      : isDetox
-        ? 'During Detox, search finds only your essential apps.'
-        : 'No app has that name.';
   return (
     <View style={styles.empty}>
       {hasListing || scanFailed ? (
         <Label color={color} style={styles.message}>
-          {message}
+          {reasonFor(list)}
         </Label>
       ) : (
         <ActivityIndicator color={color} aria-label="Looking for your apps" />

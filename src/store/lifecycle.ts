@@ -26,10 +26,9 @@ let isInFront = false;
 /** False once the phone's apps have changed behind another app. A burst of updates costs one scan. */
 let isListingFresh = false;
 
-function rescan(): void {
-  isListingFresh = isInFront;
-  if (!isInFront) return;
-  void scanApps();
+function readAppsAndWidgets(): void {
+  if (!isListingFresh || usePhone.getState().scanFailed) void scanApps();
+  isListingFresh = true;
   void readBoundWidgets();
 }
 
@@ -46,8 +45,7 @@ function refresh(): void {
   void readAccess();
   void readBadges();
   void readRecentUsage();
-  if (!isListingFresh || usePhone.getState().scanFailed) rescan();
-  else void readBoundWidgets();
+  readAppsAndWidgets();
 }
 
 /** Everything that Home's first frame needs, which is what is stored and no more. */
@@ -85,7 +83,10 @@ function startFollowing(): () => void {
     device.on('homePressed', returnHome),
     device.on('badgesChanged', readBadges),
     device.on('usageTick', readTodaysUsage),
-    device.on('appsChanged', rescan),
+    device.on('appsChanged', () => {
+      isListingFresh = false;
+      if (isInFront) readAppsAndWidgets();
+    }),
     device.on('appsUninstalled', (isGone) => {
       forgetUninstalled(isGone);
       void readBoundWidgets();
